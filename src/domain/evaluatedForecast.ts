@@ -2,6 +2,7 @@ import { evaluateHours } from './evaluate';
 import type { CachedForecast, ForecastHour } from './forecast';
 import { getDayRange, getLocalDay } from './localTime';
 import type { Rules } from './rules';
+import { isThresholdBreached, listThresholds } from './thresholds';
 import { HOUR_MS, type TimeRange } from './time';
 import type { HourVerdict, VerdictColor } from './verdict';
 import { findBestWindow, findWindows, type SuitableWindow } from './windows';
@@ -98,8 +99,13 @@ export function findBestWindowOfDay(
 
 /** The start of the first hour in `range` with amber or red rain. */
 export function findRainStart(forecast: EvaluatedForecast, range: TimeRange): number | null {
-  const rainyHour = listHoursInRange(forecast, range).find(({ verdict }) =>
-    verdict.breaches.some((breach) => breach.reason === 'rain'),
+  // A grey hour has no breaches even when it rains, so this reads the values, not the verdicts.
+  const thresholds = listThresholds(forecast.rules).filter(({ reason }) => reason === 'rain');
+  const rainyHour = listHoursInRange(forecast, range).find(({ hour }) =>
+    thresholds.some((threshold) => {
+      const value = hour[threshold.metric];
+      return value !== null && isThresholdBreached(threshold, value);
+    }),
   );
   return rainyHour?.hour.time ?? null;
 }

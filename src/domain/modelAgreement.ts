@@ -40,17 +40,25 @@ function applyModelValues(hour: ForecastHour, model: ModelSeries, hourIndex: num
 
 /** For each model, its verdict on each hour in `range`. */
 function evaluateModels(forecast: EvaluatedForecast, range: TimeRange): ModelVerdict[][] {
-  const evaluateHour = createHourEvaluator(forecast.hours, forecast.rules);
-  const { windMetric } = METHODS[forecast.rules.methodId];
-  const evaluatedHours = listHoursInRange(forecast, range);
-  return forecast.models.map((model) =>
-    evaluatedHours.map(({ hour }) => {
-      const hourIndex = getHourIndex(forecast, hour.time);
-      const modelHour = applyModelValues(hour, model, hourIndex);
-      const { color } = evaluateHour(modelHour, hourIndex);
-      return { modelId: model.modelId, color, windKmh: modelHour[windMetric] };
-    }),
-  );
+  const { rules } = forecast;
+  const { windMetric } = METHODS[rules.methodId];
+  // The rain_after check reads the model's own rain for `rainfastHours` past `range.end`.
+  const lookaheadEnd = range.end + (rules.conditions.rainfastHours ?? 0) * HOUR_MS;
+  const evaluatedHours = listHoursInRange(forecast, { start: range.start, end: lookaheadEnd });
+
+  return forecast.models.map((model) => {
+    const modelHours = evaluatedHours.map(({ hour }) =>
+      applyModelValues(hour, model, getHourIndex(forecast, hour.time)),
+    );
+    const evaluateHour = createHourEvaluator(modelHours, rules);
+    return modelHours
+      .filter((hour) => hour.time < range.end)
+      .map((hour, hourIndex) => ({
+        modelId: model.modelId,
+        color: evaluateHour(hour, hourIndex).color,
+        windKmh: hour[windMetric],
+      }));
+  });
 }
 
 /** Each model's own verdict on the hour that starts at `hourStart`. */
