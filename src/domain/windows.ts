@@ -9,7 +9,7 @@ export interface SuitableWindow extends TimeRange {
   hourCount: number;
 }
 
-/** Whether all of `hour` lies within `workingHours`; always true when they are unset. */
+/** All of `hour` must lie between `from` and `to`; daylight is judged at its middle. */
 export function isWorkingHour(hour: ForecastHour, workingHours: WorkingHours | undefined): boolean {
   if (workingHours === undefined) return true;
   if (workingHours === 'daylight') return !isNight(hour.sunElevationDeg);
