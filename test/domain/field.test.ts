@@ -1,6 +1,7 @@
-import { findActiveField, type Field } from '../../src/domain/field';
+import { findActiveField } from '../../src/domain/field';
+import { buildField } from '../support/forecastBuilders';
 
-const FIELDS = [{ id: 'north' }, { id: 'south' }] as Field[];
+const FIELDS = [buildField({ id: 'north' }), buildField({ id: 'south' })];
 
 it('returns the field with activeFieldId', () => {
   expect(findActiveField(FIELDS, 'south')?.id).toBe('south');

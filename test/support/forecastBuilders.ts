@@ -1,7 +1,7 @@
 import { blendModelHours } from '../../src/domain/blend';
 import { evaluateHours } from '../../src/domain/evaluate';
 import { evaluateForecast, type EvaluatedForecast } from '../../src/domain/evaluatedForecast';
-import type { FieldConditions } from '../../src/domain/field';
+import type { Field, FieldConditions } from '../../src/domain/field';
 import {
   MODEL_IDS,
   WEATHER_VARIABLES,
@@ -93,6 +93,23 @@ export function buildForecastHour(overrides: Partial<ForecastHour> = {}): Foreca
     kp: 2,
     modelsUsed: [...MODEL_IDS],
     modelDirsDeg: [],
+    ...overrides,
+  };
+}
+
+export function buildField(overrides: Partial<Field> = {}): Field {
+  return {
+    id: 'north',
+    name: 'North',
+    lat: 0,
+    lon: 0,
+    polygon: null,
+    methodId: 'boom',
+    profileId: 'standard',
+    conditions: {},
+    painted: true,
+    inMorning: true,
+    createdAt: START_TIME,
     ...overrides,
   };
 }
