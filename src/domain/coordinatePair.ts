@@ -23,7 +23,7 @@ const MAX_PAIR_LENGTH = 100;
 
 /** Applied in order to upper-case text. O is oeste or ouest, and L is leste. */
 const REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
-  [/[\u2010-\u2015\u2212]/g, '-'],
+  [/[\u2010-\u2015\u2212\uff0d]/g, '-'],
   [/[º˚]/g, '°'],
   [/[‘’′´`]/g, "'"],
   [/[“”″]|''/g, '"'],
@@ -149,12 +149,19 @@ export function parseCoordinatePair(text: string): CoordinatePairResult {
   return parseNormalizedPair(normalizeText(text));
 }
 
-/** Parses each run of `message`, between words or lines, that is precise enough to be a pair. */
+export function isRecognized(result: CoordinatePairResult | null): result is CoordinatePairResult {
+  return result !== null && !('error' in result && result.error === 'unrecognized');
+}
+
+/**
+ * Parses the pairs that fill a line of `message`, or the rest of a line after a colon. A word next
+ * to a pair can change its meaning, as "SW" and "POINT" do.
+ */
 export function findCoordinatePairs(message: string): CoordinatePairResult[] {
+  // A GeoJSON position has the longitude first.
+  if (/:\s*\[/.test(message)) return [];
   return normalizeText(message)
-    .replace(/[A-ZÀ-Þ]+/g, (word) => (AXIS_BY_KEYWORD[word] ? word : ':'))
-    .replace(/\s*\n ?LON /g, ' LON ')
-    .split(/[^A-Z\d °'".,;/+-]/)
+    .split(/:|\n(?! ?LON )/)
     .filter((segment) => PRECISE_ANGLE_PATTERN.test(segment))
     .map(parseNormalizedPair);
 }

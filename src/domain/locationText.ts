@@ -1,6 +1,7 @@
 import {
   type CoordinatePairError,
   findCoordinatePairs,
+  isRecognized,
   parseCoordinatePair,
 } from './coordinatePair';
 import type { Coordinates } from './coordinates';
@@ -14,10 +15,6 @@ type LocationTextResult = { coordinates: Coordinates } | { error: LocationTextEr
 const INVISIBLE_CHARACTER_PATTERN = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 /** Just over one second of arc, so one location written in two notations counts once. */
 const SAME_LOCATION_TOLERANCE_DEG = 0.0003;
-
-function isRecognized(result: LocationTextResult | null): result is LocationTextResult {
-  return result !== null && !('error' in result && result.error === 'unrecognized');
-}
 
 function isSameLocation(first: LocationTextResult, second: LocationTextResult): boolean {
   if ('error' in first || 'error' in second) return false;
@@ -35,7 +32,7 @@ export function parseLocationText(text: string): LocationTextResult {
   if (isRecognized(pairResult)) return pairResult;
 
   const links = visibleText.match(LINK_PATTERN) ?? [];
-  const results: (LocationTextResult | null)[] = [
+  const results = [
     ...links.map(parseMapLink),
     ...findCoordinatePairs(visibleText.replace(LINK_PATTERN, '\n')),
   ];

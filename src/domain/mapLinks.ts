@@ -1,4 +1,4 @@
-import { type CoordinatePairResult, parseCoordinatePair } from './coordinatePair';
+import { type CoordinatePairResult, isRecognized, parseCoordinatePair } from './coordinatePair';
 
 /** A URL with or without its scheme, or a geo: URI. */
 export const LINK_PATTERN = /\b(?:https?:\/\/|geo:|(?:[a-z\d-]{1,63}\.){1,4}[a-z]{2,6}[/?])\S+/gi;
@@ -49,7 +49,7 @@ function findFirstPair(link: string, patterns: readonly RegExp[]): CoordinatePai
     .map((pattern) => pattern.exec(link))
     .filter((match) => match !== null)
     .map(parseMatch);
-  return results.find((result) => !('error' in result && result.error === 'unrecognized')) ?? null;
+  return results.find(isRecognized) ?? null;
 }
 
 /** The link's pin, or else the center of its viewport. Null when it has neither. */
