@@ -69,6 +69,7 @@ export interface SystemService {
   openUrl(url: string): Promise<void>;
   openAppSettings(): Promise<void>;
   playHapticTick(): void;
+  hideSplashScreen(): void;
   /** Themes what the operating system draws: dialogs, the keyboard and the root view. */
   applyAppearance(appearance: { theme: ThemePreference; backgroundColor: string }): void;
 }

@@ -1,3 +1,4 @@
+import type { AlertType } from '../domain/alerts';
 import type { Unsubscribe } from './device';
 
 export interface NotificationPermission {
@@ -8,11 +9,14 @@ export interface NotificationPermission {
 /** What a tap on a notification opens. */
 export interface NotificationTarget {
   fieldId: string;
+  /** Selects the day of the field's forecast. */
+  time: number;
 }
 
 export interface LocalNotification {
   /** Scheduling the same id again replaces the pending notification. */
   id: string;
+  channel: AlertType;
   title: string;
   body: string;
   /** Null displays the notification at once. */
@@ -21,6 +25,8 @@ export interface LocalNotification {
 }
 
 export interface Notifier {
+  /** Creates or renames the Android channels. Precedes `requestPermission` and scheduling. */
+  configureChannels(names: Record<AlertType, string>): Promise<void>;
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   scheduleNotification(notification: LocalNotification): Promise<void>;

@@ -37,3 +37,12 @@ export async function mapInTimeSlices<Item, Result>(
   }
   return results;
 }
+
+/** Waits for `promise`, but no longer than `timeoutMs`. */
+export async function waitAtMost(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeout = new Promise((resolve) => {
+    timer = setTimeout(resolve, timeoutMs);
+  });
+  await Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+}

@@ -1,0 +1,74 @@
+import type { EvaluatedHour } from './evaluatedForecast';
+import { METHODS } from './methods';
+import type { Rules } from './rules';
+import { isThresholdBreached, listThresholds, type Threshold } from './thresholds';
+import type { Breach, Metric, Reason, VerdictColor } from './verdict';
+
+/** A scale for one metric. Sizes and the position are fractions of its length. */
+export interface Gauge {
+  bands: { color: VerdictColor; size: number }[];
+  position: number;
+}
+
+/** The scale extends this fraction of its span beyond the outermost limit or value. */
+const GAUGE_MARGIN = 0.2;
+
+/** Undefined for a breach that no numeric threshold causes: direction or missing data. */
+export function findThreshold(breach: Breach, rules: Rules): Threshold | undefined {
+  const reason = breach.reason === 'rain_after' ? 'rain' : breach.reason;
+  return listThresholds(rules).find(
+    (threshold) =>
+      threshold.reason === reason &&
+      threshold.metric === breach.metric &&
+      breach.value !== null &&
+      isThresholdBreached(threshold, breach.value),
+  );
+}
+
+export function createGauge({ metric }: Threshold, value: number, rules: Rules): Gauge {
+  const thresholds = listThresholds(rules).filter((threshold) => threshold.metric === metric);
+  const limits = thresholds.flatMap(({ limit, upperLimit }) => [limit, upperLimit ?? limit]);
+  const lowest = Math.min(0, value, ...limits);
+  const highest = Math.max(value, ...limits);
+  const margin = (highest - lowest) * GAUGE_MARGIN || 1;
+  const min = lowest < 0 || limits.includes(0) ? lowest - margin : 0;
+  const max = highest + margin;
+
+  const edges = [...new Set([min, ...limits, max])].sort((first, second) => first - second);
+  const bands = edges.slice(1).map((upperEdge, index) => {
+    const lowerEdge = edges[index] ?? min;
+    const colors = thresholds
+      .filter((threshold) => isThresholdBreached(threshold, (lowerEdge + upperEdge) / 2))
+      .map((threshold) => threshold.color);
+    const color: VerdictColor = colors.includes('red') ? 'red' : (colors[0] ?? 'green');
+    return { color, size: (upperEdge - lowerEdge) / (max - min) };
+  });
+  return { bands, position: (value - min) / (max - min) };
+}
+
+/** Each reason that `rules` can give, with the main input of its check. */
+function listCheckedReasons(rules: Rules): { reason: Reason; metric: Metric }[] {
+  const { isSpray } = METHODS[rules.methodId];
+  const { sensitiveDirections, rainfastHours } = rules.conditions;
+  const checks: { reason: Reason; metric: Metric }[] = listThresholds(rules).filter(
+    ({ reason }, index, thresholds) => thresholds[index - 1]?.reason !== reason,
+  );
+  if (isSpray && sensitiveDirections?.length)
+    checks.push({ reason: 'wind_direction', metric: 'dirDeg' });
+  if (isSpray && rainfastHours) checks.push({ reason: 'rain_after', metric: 'rainMm' });
+  return checks;
+}
+
+/** The reasons that were checked with their input present, and were not breached. */
+export function listPassedReasons({ hour, verdict }: EvaluatedHour, rules: Rules): Reason[] {
+  if (verdict.color === 'grey') return [];
+  const lacksLaterRain = verdict.breaches.some(
+    ({ value, hoursAhead }) => value === null && hoursAhead,
+  );
+  return listCheckedReasons(rules)
+    .filter(({ reason, metric }) =>
+      reason === 'rain_after' ? !lacksLaterRain : hour[metric] !== null,
+    )
+    .map(({ reason }) => reason)
+    .filter((reason) => !verdict.breaches.some((breach) => breach.reason === reason));
+}
