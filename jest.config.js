@@ -5,12 +5,10 @@ const PACKAGES_TO_TRANSFORM = [
   '@?expo',
   '@?react-native',
   '@react-navigation',
+  '@exodus',
   '@gorhom',
-  'but-unzip',
   'd3-',
-  'parsedbf',
   'polylabel',
-  'shpjs',
   'standard-navigation',
   'tinyqueue',
 ];

@@ -8,8 +8,9 @@ import type { Coordinates } from './coordinates';
 import type { Polygon } from './field';
 
 const SQUARE_METRES_PER_HECTARE = 10_000;
-/** About 0.1 m. */
-const INTERIOR_POINT_PRECISION_DEG = 1e-6;
+/** About 1% of the side of a 1 ha square. A finer search is slow on a rectangle's long ridge. */
+const PRECISION_DEG_PER_SQRT_HA = 1e-5;
+const MIN_PRECISION_DEG = 1e-6;
 
 /** GeoJSON orders positions as [lon, lat] and repeats the first one at the end. */
 export function convertToGeoJson(polygon: Polygon): GeoJsonPolygon {
@@ -31,6 +32,7 @@ export function isSelfIntersecting(polygon: Polygon): boolean {
 
 /** The point farthest from every edge. Unlike the centroid, it is inside a concave polygon too. */
 export function findInteriorPoint(polygon: Polygon): Coordinates {
-  const [lat, lon] = polylabel([polygon], INTERIOR_POINT_PRECISION_DEG);
+  const precisionDeg = Math.sqrt(computeHectares(polygon)) * PRECISION_DEG_PER_SQRT_HA;
+  const [lat, lon] = polylabel([polygon], Math.max(MIN_PRECISION_DEG, precisionDeg));
   return { lat, lon };
 }
