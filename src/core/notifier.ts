@@ -1,5 +1,5 @@
-import type { AlertType } from '../domain/alerts';
 import type { Unsubscribe } from './device';
+import type { AlertType } from '../domain/alerts';
 
 export interface NotificationPermission {
   isGranted: boolean;

@@ -29,6 +29,8 @@ export type RootStackParamList = {
   FieldLocation: { geometry: FieldGeometry | null };
   /** Returns its result to FieldEditor as the `profileId` parameter. */
   ProfileEditor: ProfileTarget;
+  /** Edits the profile `profileId`, or with `isNew` a copy of it, and then selects it in FieldEditor. */
+  CustomProfile: ProfileTarget & { isNew: boolean };
   BoundaryImport: undefined;
   AlertSettings: undefined;
   Report: { fieldId: string; localDay: number };
@@ -36,7 +38,7 @@ export type RootStackParamList = {
   ApplicationRecord: { entryId: string };
   Settings: undefined;
   VerdictRules: undefined;
-  About: undefined;
+  Credits: undefined;
   Restore: undefined;
   Paywall: { feature: ProFeature } | undefined;
   Terms: undefined;

@@ -9,7 +9,7 @@ import type { MethodId } from './methods';
 import { getModelAgreement, type ModelAgreement } from './modelAgreement';
 import type { CustomProfile, PresetProfile, Profile } from './profiles';
 import type { Rules } from './rules';
-import type { TimeRange } from './time';
+import { MINUTES_PER_DAY, parseClockTime, type TimeRange } from './time';
 import { listWindowsInRange } from './windows';
 
 export const MAX_NOTE_LENGTH = 500;
@@ -112,4 +112,16 @@ export function listModelsUsed(rows: readonly EvaluatedHour[]): ModelId[] {
 
 export function computeMeasuredDeltaT({ tempC, rhPct }: ApplicationRecord): number | null {
   return tempC === undefined || rhPct === undefined ? null : computeDeltaT(tempC, rhPct);
+}
+
+/** The `rows` of a day that overlap the application's times; all of them when it has none. */
+export function listApplicationRows(
+  rows: readonly EvaluatedHour[],
+  { startTime = '00:00', endTime = '00:00' }: ApplicationRecord,
+): EvaluatedHour[] {
+  const startMinute = parseClockTime(startTime);
+  const endMinute = endTime > startTime ? parseClockTime(endTime) : MINUTES_PER_DAY;
+  return rows.filter(
+    ({ hour }) => hour.localMinute + 60 > startMinute && hour.localMinute < endMinute,
+  );
 }

@@ -1,0 +1,84 @@
+import type { AlertEvent, AlertItem, AlertType, AlertWindow } from '../domain/alerts';
+import { getLocalDay } from '../domain/localTime';
+import type { TimeRange } from '../domain/time';
+import { countHoursInRange } from '../domain/windows';
+import type { I18n } from '../i18n/createI18n';
+
+/** A lock screen shows about this many lines; the history shows everything. */
+const MAX_BODY_ITEM_COUNT = 5;
+const MAX_BODY_RANGE_COUNT = 3;
+
+/** "Sat 7–11 AM": a weekday stays right however late the notification is read. */
+function formatRanges(ranges: readonly TimeRange[], { zone }: AlertItem, i18n: I18n): string {
+  return ranges
+    .map((range) => {
+      const weekday = i18n.formatWeekday(getLocalDay(range.start, zone));
+      return `${weekday} ${i18n.formatShortWindow(range, zone)}`;
+    })
+    .join(', ');
+}
+
+/** What an item says besides its windows. */
+export function listItemNotes(item: AlertItem, type: AlertType, i18n: I18n): string[] {
+  const { t } = i18n;
+  const reasons = i18n.formatReasons(item.reasons);
+  if (type === 'window_cancelled') {
+    return [
+      t('alerts.cancelledHours', {
+        hours: formatRanges(item.cancelledRanges, item, i18n),
+        reasons,
+      }),
+      t(item.windows.length > 0 ? 'alerts.remainingHours' : 'alerts.noRemainingHours'),
+    ];
+  }
+  if (item.isIncomplete) return [t('alerts.incomplete')];
+  if (item.windows.length > 0) return [];
+  return [reasons ? t('alerts.noWindowBecause', { reasons }) : t('alerts.noWindow')];
+}
+
+function formatItemLine(item: AlertItem, type: AlertType, i18n: I18n): string {
+  const formatWindow = (window: AlertWindow) =>
+    formatRanges([window], item, i18n) +
+    (window.agreement ? ` (${i18n.formatAgreement(window.agreement)})` : '');
+  const windowTexts = item.windows.slice(0, MAX_BODY_RANGE_COUNT).map(formatWindow);
+  const omittedCount = item.windows.length - windowTexts.length;
+  if (omittedCount > 0) windowTexts.push(i18n.t('alerts.moreWindows', { count: omittedCount }));
+
+  const text = [...listItemNotes(item, type, i18n), windowTexts.join(', ')].join(' ').trim();
+  return i18n.t('common.labelled', { label: item.fieldName, text });
+}
+
+export function formatAlertTitle({ type, items, createdAt }: AlertEvent, { t }: I18n): string {
+  if (type === 'morning') return t('alerts.morningNotice');
+  if (type === 'window_cancelled') return t('alerts.cancelledTitle', { count: items.length });
+
+  const windows = items.flatMap((item) => item.windows);
+  const [window] = windows;
+  const hours = window ? countHoursInRange(window, { start: createdAt, end: Infinity }) : 0;
+  return t('alerts.windowTitle', { count: windows.length, hours });
+}
+
+/** "Forecast from 9:40 PM": the oldest forecast that a morning notice is based on. */
+export function formatFetchNote({ items }: AlertEvent, shownAt: number, i18n: I18n): string | null {
+  const fetchedAt = Math.min(...items.map((item) => item.fetchedAt ?? Infinity));
+  const oldestItem = items.find((item) => item.fetchedAt === fetchedAt);
+  if (!oldestItem) return null;
+  const time = i18n.formatDayTime(fetchedAt, oldestItem.zone, shownAt);
+  return i18n.t('alerts.forecastFrom', { time });
+}
+
+export function formatAlertBody(event: AlertEvent, shownAt: number, i18n: I18n): string {
+  const { type, items } = event;
+  const lines = items.slice(0, MAX_BODY_ITEM_COUNT).map((item) => formatItemLine(item, type, i18n));
+  const otherItems = items.slice(MAX_BODY_ITEM_COUNT);
+
+  if (otherItems.length > 0 && type === 'window_cancelled') {
+    const names = otherItems.map((item) => item.fieldName).join(', ');
+    const reasons = i18n.formatReasons([...new Set(otherItems.flatMap((item) => item.reasons))]);
+    lines.push(i18n.t('alerts.alsoCancelled', { names, reasons }));
+  } else if (otherItems.length > 0) {
+    lines.push(i18n.t('alerts.moreFields', { count: otherItems.length }));
+  }
+  const fetchNote = type === 'morning' ? formatFetchNote(event, shownAt, i18n) : null;
+  return [...lines, ...(fetchNote ? [fetchNote] : [])].join('\n');
+}
