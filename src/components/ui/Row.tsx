@@ -1,0 +1,141 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+import { useTheme } from '../../theme/ThemeContext';
+import { GAP, SPACING } from '../../theme/tokens';
+
+interface RowProps extends Pick<
+  TouchableProps,
+  'onPress' | 'role' | 'aria-checked' | 'aria-expanded'
+> {
+  label: string;
+  description?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  value?: string;
+  /** Replaces the chevron of a row that has `onPress`. */
+  trailing?: ReactNode;
+  isBusy?: boolean;
+  isDestructive?: boolean;
+}
+
+export function Row({
+  label,
+  description,
+  icon,
+  leading,
+  value,
+  trailing,
+  isBusy,
+  isDestructive,
+  ...touchableProps
+}: RowProps) {
+  const { colors } = useTheme();
+  const chevron = touchableProps.onPress && (
+    <Icon name="chevron-forward" size={18} color="textSubtle" />
+  );
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={isDestructive ? 'redText' : 'accent'} /> : leading}
+      <View style={styles.labels}>
+        <Text variant="bodyStrong" color={isDestructive ? 'redText' : 'text'}>
+          {label}
+        </Text>
+        {description ? (
+          <Text variant="caption" color="textSubtle">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text color="textSubtle" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {isBusy ? <ActivityIndicator color={colors.accent} /> : (trailing ?? chevron)}
+    </>
+  );
+  return touchableProps.onPress ? (
+    <Touchable {...touchableProps} style={styles.row}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+interface SwitchRowProps extends Pick<RowProps, 'label' | 'description' | 'icon'> {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  const { colors } = useTheme();
+  return (
+    <Row
+      {...rowProps}
+      trailing={
+        <Switch
+          aria-label={rowProps.label}
+          value={isOn}
+          onValueChange={onChange}
+          hitSlop={GAP}
+          trackColor={{ true: colors.accent, false: colors.greyFill }}
+          ios_backgroundColor={colors.greyFill}
+          thumbColor={colors.surface}
+        />
+      }
+    />
+  );
+}
+
+const CHOICE_ICONS = {
+  radio: { checked: 'checkmark-circle', unchecked: 'ellipse-outline' },
+  checkbox: { checked: 'checkbox', unchecked: 'square-outline' },
+} as const;
+
+interface ChoiceProps {
+  role?: keyof typeof CHOICE_ICONS;
+  isChecked: boolean;
+}
+
+export function ChoiceMark({ role = 'radio', isChecked }: ChoiceProps) {
+  const { checked, unchecked } = CHOICE_ICONS[role];
+  return (
+    <Icon
+      name={isChecked ? checked : unchecked}
+      size={24}
+      color={isChecked ? 'accent' : 'greyFill'}
+    />
+  );
+}
+
+export function ChoiceRow({
+  role = 'radio',
+  isChecked,
+  ...rowProps
+}: Omit<RowProps, 'role'> & ChoiceProps) {
+  return (
+    <Row
+      {...rowProps}
+      role={role}
+      aria-checked={isChecked}
+      trailing={<ChoiceMark role={role} isChecked={isChecked} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    minHeight: 52,
+    paddingVertical: SPACING.sm,
+  },
+  labels: { flex: 1 },
+  value: { maxWidth: '42%', textAlign: 'right' },
+});

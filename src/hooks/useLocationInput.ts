@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { useLocate } from './useLocate';
+import type { Coordinates } from '../domain/coordinates';
+import { parseLocationText, type LocationTextError } from '../domain/locationText';
+import { formatCoordinates } from '../i18n/valueFormat';
+
+interface LocationState {
+  /** Null while `text` is not a location, so an unreadable text never leaves an old pin in force. */
+  pin: Coordinates | null;
+  text: string;
+  textError: Exclude<LocationTextError, 'empty'> | null;
+  /** The last pin that did not come from a tap, which the map must move to. */
+  mapTarget: Coordinates | null;
+}
+
+/** One location that is set by the GPS, by a tap on the map, or by typed or pasted text. */
+export function useLocationInput(initialPin: Coordinates | null) {
+  const [state, setState] = useState<LocationState>({
+    pin: initialPin,
+    text: initialPin ? formatCoordinates(initialPin) : '',
+    textError: null,
+    mapTarget: null,
+  });
+
+  function placePin(pin: Coordinates, mapTarget: Coordinates | null = null) {
+    setState({ pin, text: formatCoordinates(pin), textError: null, mapTarget });
+  }
+
+  function changeText(text: string) {
+    const result = parseLocationText(text);
+    const pin = 'coordinates' in result ? result.coordinates : null;
+    setState({ pin, text, textError: null, mapTarget: pin });
+  }
+
+  /** Shows why the text is not a location. Returns whether it is one, or is blank. */
+  function validateText(): boolean {
+    const result = parseLocationText(state.text);
+    const textError = 'error' in result && result.error !== 'empty' ? result.error : null;
+    setState((previous) => ({ ...previous, textError }));
+    return textError === null;
+  }
+
+  const locate = useLocate({ onFound: (pin) => placePin(pin, pin) });
+  return { ...state, ...locate, placePin, changeText, validateText };
+}
+
+export type LocationInput = ReturnType<typeof useLocationInput>;
