@@ -1,0 +1,100 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { listColors, type EvaluatedForecast } from '../../domain/evaluatedForecast';
+import type { Field } from '../../domain/field';
+import type { DayPlan } from '../../domain/planner';
+import type { TimeRange } from '../../domain/time';
+import type { VerdictColor } from '../../domain/verdict';
+import { useZoneSuffix } from '../../hooks/useZoneSuffix';
+import type { I18n } from '../../i18n/createI18n';
+import { useI18n } from '../../i18n/I18nContext';
+import { joinParts } from '../../i18n/valueFormat';
+import { useTheme } from '../../theme/ThemeContext';
+import { SPACING, VERDICT_TOKENS } from '../../theme/tokens';
+import { HourStrip } from '../forecast/HourStrip';
+import { CardSegment } from '../ui/CardSegment';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+
+export interface PlannerEntry {
+  field: Field;
+  forecast: EvaluatedForecast | null;
+  plan: DayPlan | null;
+}
+
+interface PlannerRowProps extends PlannerEntry {
+  dayRange: TimeRange;
+  /** The part of the day that has passed, which is dimmed. */
+  pastFraction: number;
+  isLast: boolean;
+  onPress(fieldId: string, time: number): void;
+}
+
+function describePlan(
+  plan: DayPlan,
+  { zone }: EvaluatedForecast,
+  { t, formatShortWindow }: I18n,
+): { text: string; color: VerdictColor } {
+  const window = formatShortWindow(plan.window, zone);
+  if (plan.fitsJob === null) return { text: window, color: 'green' };
+  if (plan.fitsJob) return { text: t('planner.fits', { window }), color: 'green' };
+  return { text: t('planner.tooShort', { window }), color: 'amber' };
+}
+
+export const PlannerRow = memo(function PlannerRow({
+  field,
+  forecast,
+  plan,
+  dayRange,
+  pastFraction,
+  isLast,
+  onPress,
+}: PlannerRowProps) {
+  const i18n = useI18n();
+  const { t } = i18n;
+  const { surface } = useTheme().colors;
+  const zoneSuffix = useZoneSuffix(forecast?.zone);
+  const { jobHours } = field.conditions;
+  const colors = listColors(forecast, dayRange);
+  const emptyText = t(
+    colors.every((color) => color === 'grey') ? 'verdict.noData' : 'verdict.noWindow',
+  );
+  const description = plan && forecast && describePlan(plan, forecast, i18n);
+
+  return (
+    <CardSegment isLast={isLast}>
+      <Touchable
+        onPress={() => onPress(field.id, (dayRange.start + dayRange.end) / 2)}
+        style={styles.row}
+      >
+        <View style={[layout.spreadRow, layout.wrap]}>
+          <Text variant="bodyStrong" style={layout.shrink}>
+            {field.name}
+            {jobHours !== undefined && (
+              <Text
+                variant="small"
+                color="textSubtle"
+              >{`  ${t('planner.needs', { hours: jobHours })}`}</Text>
+            )}
+          </Text>
+          <Text variant="captionStrong" color={VERDICT_TOKENS[description?.color ?? 'grey'].text}>
+            {description ? joinParts(description.text, zoneSuffix) : emptyText}
+          </Text>
+        </View>
+        <View>
+          <HourStrip colors={colors} height={22} />
+          <View
+            style={[styles.past, { width: `${pastFraction * 100}%`, backgroundColor: surface }]}
+          />
+        </View>
+      </Touchable>
+    </CardSegment>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.xs, paddingVertical: 10 },
+  past: { position: 'absolute', top: 0, bottom: 0, opacity: 0.65 },
+});

@@ -1,0 +1,143 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { HourStrip } from './HourStrip';
+import {
+  findBestWindowOfDay,
+  listColors,
+  type EvaluatedForecast,
+} from '../../domain/evaluatedForecast';
+import { getDayRange } from '../../domain/localTime';
+import { TIER_LIMITS } from '../../domain/tiers';
+import { useCurrentTime, useTierLimits } from '../../hooks/useStores';
+import { useI18n } from '../../i18n/I18nContext';
+import { capitalizeText } from '../../i18n/valueFormat';
+import { createStylesHook } from '../../theme/ThemeContext';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { SelectableCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Text } from '../ui/Text';
+
+const CARD_WIDTH = 106;
+
+interface DayStripProps {
+  forecast: EvaluatedForecast;
+  today: number;
+  selectedDay: number;
+  onSelect(localDay: number): void;
+}
+
+interface DayCardProps extends Omit<DayStripProps, 'selectedDay'> {
+  localDay: number;
+  isSelected: boolean;
+}
+
+const DayCard = memo(function DayCard({
+  forecast,
+  today,
+  localDay,
+  isSelected,
+  onSelect,
+}: DayCardProps) {
+  const styles = useStyles();
+  const { t, formatDayName, formatShortWindow } = useI18n();
+  const bestWindow = findBestWindowOfDay(forecast, localDay, useCurrentTime());
+  const colors = listColors(forecast, getDayRange(localDay, forecast.zone));
+  const emptyKey = colors.every((color) => color === 'grey')
+    ? 'verdict.noData'
+    : 'verdict.noWindow';
+  return (
+    <SelectableCard
+      role="tab"
+      aria-selected={isSelected}
+      isSelected={isSelected}
+      onPress={() => onSelect(localDay)}
+      style={[styles.card, isSelected && styles.selected]}
+    >
+      <Text variant="label" isFitted>
+        {capitalizeText(formatDayName(localDay, today))}
+      </Text>
+      <HourStrip colors={colors} height={15} nominalWidth={CARD_WIDTH} />
+      <Text
+        variant="small"
+        color={bestWindow ? 'greenText' : 'textSubtle'}
+        maxFontSizeMultiplier={1.3}
+      >
+        {bestWindow ? formatShortWindow(bestWindow, forecast.zone) : t(emptyKey)}
+      </Text>
+    </SelectableCard>
+  );
+});
+
+export function DayStrip({ selectedDay, ...cardProps }: DayStripProps) {
+  const styles = useStyles();
+  const { t, formatDayName } = useI18n();
+  const navigation = useNavigation();
+  const { forecastDays } = useTierLimits();
+  const scrollRef = useRef<ScrollView>(null);
+  const { today, onSelect } = cardProps;
+
+  /** The selection is clamped to the tier's days, and takes effect if the user upgrades. */
+  function requestLockedDay() {
+    onSelect(today + forecastDays);
+    navigation.navigate('Paywall', { feature: 'forecastDays' });
+  }
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, selectedDay - today - 1) * (CARD_WIDTH + SPACING.sm),
+    });
+  }, [selectedDay, today]);
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {Array.from({ length: forecastDays }, (_, dayOffset) => today + dayOffset).map((localDay) => (
+        <DayCard
+          key={localDay}
+          {...cardProps}
+          localDay={localDay}
+          isSelected={localDay === selectedDay}
+        />
+      ))}
+      {forecastDays < TIER_LIMITS.pro.forecastDays && (
+        <SelectableCard isSelected={false} onPress={requestLockedDay} style={styles.card}>
+          <Text variant="label" isFitted>
+            {capitalizeText(formatDayName(today + forecastDays, today))}
+          </Text>
+          <View style={[layout.inlineRow, layout.fill]}>
+            <Icon name="lock-closed" size={14} color="textSubtle" />
+            <Text variant="captionStrong" color="textSubtle">
+              {t('common.pro')}
+            </Text>
+          </View>
+        </SelectableCard>
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  content: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  card: {
+    width: CARD_WIDTH,
+    gap: SPACING.xs,
+    padding: SPACING.sm,
+    borderRadius: RADIUS.md,
+    boxShadow: [],
+  },
+  selected: { backgroundColor: colors.accentSurface },
+}));

@@ -1,0 +1,42 @@
+import type { CachedForecast } from '../../domain/forecast';
+import { isStale } from '../../domain/freshness';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useCurrentTime, useStatus } from '../../hooks/useStores';
+import { useI18n } from '../../i18n/I18nContext';
+import { joinParts } from '../../i18n/valueFormat';
+import { Banner } from '../ui/Banner';
+
+/** Says when `forecast` was fetched, if the device is offline, a refresh failed or it is stale. */
+export function ForecastBanner({ forecast }: { forecast: CachedForecast }) {
+  const { t, formatDayTime, formatDuration } = useI18n();
+  const { refreshForecasts } = useRuntime();
+  const now = useCurrentTime();
+  const isOnline = useStatus('isOnline');
+  const isRefreshing = useStatus('isRefreshing');
+  const hasFailed = useStatus('hasRefreshFailed');
+  if (isOnline && !hasFailed && !isStale(forecast, now)) return null;
+
+  const time = formatDayTime(forecast.fetchedAt, forecast.zone, now);
+  const fetchText =
+    now > forecast.fetchedAt
+      ? t('status.fetchedAgo', { time, age: formatDuration(now - forecast.fetchedAt) })
+      : t('status.fetched', { time });
+  if (!isOnline) {
+    return (
+      <Banner icon="cloud-offline-outline" message={joinParts(t('status.offline'), fetchText)} />
+    );
+  }
+  if (isRefreshing) {
+    return <Banner icon="sync-outline" message={joinParts(t('status.refreshing'), fetchText)} />;
+  }
+  return (
+    <Banner
+      icon="alert-circle-outline"
+      message={joinParts(t(hasFailed ? 'status.refreshFailed' : 'status.stale'), fetchText)}
+      action={{
+        label: t('common.retry'),
+        onPress: () => void refreshForecasts({ isForced: true }),
+      }}
+    />
+  );
+}

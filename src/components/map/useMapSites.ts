@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { listCheckpointSites, listFieldSites, listSensitiveArcs } from './mapSites';
+import type { Field } from '../../domain/field';
+import { useFieldForecasts } from '../../hooks/useForecast';
+import { usePointRefresh } from '../../hooks/usePointRefresh';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useFields, useTierLimits } from '../../hooks/useStores';
+import { useI18n } from '../../i18n/I18nContext';
+import { useTheme } from '../../theme/ThemeContext';
+
+/** The fields and the tier's checkpoints, with everything about them that no slider step changes. */
+export function useMapSites(activeField: Field) {
+  const { t } = useI18n();
+  const { colors } = useTheme();
+  const { maxCheckpoints } = useTierLimits();
+  const fields = useFields();
+  const checkpoints = useStore(useRuntime().stores.checkpoints);
+
+  const checkpointSites = useMemo(
+    () => listCheckpointSites(checkpoints.slice(0, maxCheckpoints), activeField, t),
+    [checkpoints, maxCheckpoints, activeField, t],
+  );
+  const sites = useMemo(
+    () => [...listFieldSites(fields, activeField), ...checkpointSites],
+    [fields, activeField, checkpointSites],
+  );
+  const sensitiveArcs = useMemo(() => listSensitiveArcs(fields, colors), [fields, colors]);
+  usePointRefresh(checkpointSites);
+
+  return { sites, sensitiveArcs, forecasts: useFieldForecasts(sites) };
+}
+
+export type MapSites = ReturnType<typeof useMapSites>;
