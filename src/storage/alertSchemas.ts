@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
+import { idSchema, nameSchema, timeRangeSchema, timeSchema, timeZoneSchema } from './schemas';
 import { ALERT_TYPES, type AlertEvent, type AnnouncedHours } from '../domain/alerts';
 import { REASONS } from '../domain/verdict';
-import { idSchema, nameSchema, timeRangeSchema, timeSchema, timeZoneSchema } from './schemas';
 
 export const modelAgreementSchema = z.object({ agreeingCount: z.int(), modelCount: z.int() });
 

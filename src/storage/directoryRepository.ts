@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 
-import type { FileStorage } from '../core/device';
-import { mapInTimeSlices } from '../core/tasks';
 import { parseDocument, serializeDocument } from './document';
 import { createFileTextStorage, TEMPORARY_SUFFIX } from './textStorage';
+import type { FileStorage } from '../core/device';
+import { mapInTimeSlices } from '../core/tasks';
 
 /** Large records, one file each, read only when they are needed. */
 export interface DirectoryRepository<Item> {

@@ -1,11 +1,5 @@
 import { z } from 'zod';
 
-import { COMPASS_POINTS } from '../domain/compass';
-import { MODEL_IDS, type ForecastHour } from '../domain/forecast';
-import { METHOD_IDS } from '../domain/methods';
-import { PRESET_IDS } from '../domain/profiles';
-import type { DayReport, LogEntry } from '../domain/report';
-import { METRICS, REASONS, VERDICT_COLORS, type HourVerdict } from '../domain/verdict';
 import { modelAgreementSchema } from './alertSchemas';
 import {
   clockTimeSchema,
@@ -19,6 +13,12 @@ import {
   timeSchema,
   timeZoneSchema,
 } from './schemas';
+import { COMPASS_POINTS } from '../domain/compass';
+import { MODEL_IDS, type ForecastHour } from '../domain/forecast';
+import { METHOD_IDS } from '../domain/methods';
+import { PRESET_IDS } from '../domain/profiles';
+import type { DayReport, LogEntry } from '../domain/report';
+import { METRICS, REASONS, VERDICT_COLORS, type HourVerdict } from '../domain/verdict';
 
 const valueSchema = z.number().nullable();
 

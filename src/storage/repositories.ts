@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-import type { Services } from '../core/services';
-import type { AlertState } from '../domain/alerts';
-import { createDefaultSettings, type Settings } from '../domain/settings';
 import { alertEventSchema, announcedHoursSchema } from './alertSchemas';
 import { createDirectoryRepository } from './directoryRepository';
 import { dayReportSchema, logEntrySchema } from './logSchemas';
@@ -16,6 +13,9 @@ import {
 } from './schemas';
 import { createFileTextStorage, createKeyTextStorage } from './textStorage';
 import { cachedForecastSchema, kpBinSchema, modelRunSchema } from './weatherSchemas';
+import type { Services } from '../core/services';
+import type { AlertState } from '../domain/alerts';
+import { createDefaultSettings, type Settings } from '../domain/settings';
 
 const objectSchema = z.record(z.string(), z.unknown()).default({});
 

@@ -1,5 +1,5 @@
-import type { FileStorage, KeyValueStorage } from '../core/device';
 import { parseJson } from './document';
+import type { FileStorage, KeyValueStorage } from '../core/device';
 
 /** One stored JSON text. An interrupted write leaves either the old text or the new one. */
 export interface TextStorage {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { coordinatesSchema, timeSchema, timeZoneSchema } from './schemas';
 import {
   MODEL_IDS,
   WEATHER_VARIABLES,
@@ -8,7 +9,6 @@ import {
 } from '../domain/forecast';
 import type { KpBin } from '../domain/kp';
 import type { ModelRun } from '../domain/modelSchedule';
-import { coordinatesSchema, timeSchema, timeZoneSchema } from './schemas';
 
 // One predicate per column is many times faster than one zod schema per number.
 export const columnSchema = z.custom<(number | null)[]>(

@@ -1,8 +1,8 @@
 import type { TextStyle, ViewStyle } from 'react-native';
 
-import type { Settings } from '../domain/settings';
 import { PALETTES, type Palette, type ThemeName } from './palettes';
 import { createTextStyles, type TextVariant } from './typography';
+import type { Settings } from '../domain/settings';
 
 export interface Theme {
   name: ThemeName;

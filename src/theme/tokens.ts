@@ -1,5 +1,5 @@
-import type { VerdictColor } from '../domain/verdict';
 import type { ColorToken } from './palettes';
+import type { VerdictColor } from '../domain/verdict';
 
 export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 } as const;
 export const RADIUS = { sm: 8, md: 16, lg: 24, full: 999 } as const;

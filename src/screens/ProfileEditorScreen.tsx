@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { LeaveGuard } from '../components/forms/LeaveGuard';
+import { SuitableHoursPreview } from '../components/profiles/SuitableHoursPreview';
+import { ThresholdList } from '../components/profiles/ThresholdList';
+import { Button } from '../components/ui/Button';
+import { StackHeader } from '../components/ui/Header';
+import { ChoiceRow, Row } from '../components/ui/Row';
+import { RowGroup } from '../components/ui/RowGroup';
+import { ScrollScreen } from '../components/ui/Screen';
+import type { RootScreenProps } from '../core/routes';
+import { PRESET_PROFILES } from '../domain/profiles';
+import { useCustomProfiles, useProfile } from '../hooks/useStores';
+import { useI18n } from '../i18n/I18nContext';
+
+export function ProfileEditorScreen({ route, navigation }: RootScreenProps<'ProfileEditor'>) {
+  const { t, formatProfile } = useI18n();
+  const target = route.params;
+  const { methodId, conditions, coordinates } = target;
+  const profiles = [...Object.values(PRESET_PROFILES), ...useCustomProfiles()];
+  const [selectedId, setSelectedId] = useState(target.profileId);
+  const selected = useProfile(selectedId);
+  const rules = { methodId, conditions, limits: selected.limits[methodId] };
+  const openCustomForm = (isNew: boolean) =>
+    navigation.navigate('CustomProfile', { ...target, profileId: selected.id, isNew });
+
+  return (
+    <ScrollScreen
+      header={
+        <>
+          <StackHeader title={t('profile.title')} />
+          {coordinates && <SuitableHoursPreview coordinates={coordinates} rules={rules} />}
+        </>
+      }
+      footer={
+        <Button
+          label={t('common.done')}
+          onPress={() =>
+            navigation.popTo('FieldEditor', { profileId: selected.id }, { merge: true })
+          }
+        />
+      }
+    >
+      <RowGroup>
+        {profiles.map((profile) => (
+          <ChoiceRow
+            key={profile.id}
+            label={formatProfile(profile)}
+            description={t(`presets.${profile.preset}.description`)}
+            isChecked={profile === selected}
+            onPress={() => setSelectedId(profile.id)}
+          />
+        ))}
+        {selected.preset === 'custom' && (
+          <Row
+            icon="create-outline"
+            label={t('profile.edit', { name: selected.name })}
+            onPress={() => openCustomForm(false)}
+          />
+        )}
+        <Row
+          icon="add-circle-outline"
+          label={t('profile.create')}
+          onPress={() => openCustomForm(true)}
+        />
+      </RowGroup>
+      <ThresholdList rules={rules} />
+      <LeaveGuard isDirty={selectedId !== target.profileId} />
+    </ScrollScreen>
+  );
+}
