@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { selectNextBatch } from './duePoints';
 import { refreshKp, refreshModelRuns } from './globalWeather';
 import type { Services } from '../core/services';
-import { waitAtMost } from '../core/tasks';
+import { createTaskQueue, waitAtMost } from '../core/tasks';
 import { getPointKey, type Coordinates } from '../domain/coordinates';
 import { findActiveField } from '../domain/field';
 import { isRefreshDue } from '../domain/freshness';
@@ -18,6 +18,8 @@ import { getRetryAfterMs } from '../weather/queryClient';
 /** Alerts wait this long for Kp, so as not to announce a window that it is about to cancel. */
 const KP_WAIT_MS = 3 * SECOND_MS;
 const FAILURE_BACKOFF_MS = 5 * MINUTE_MS;
+/** A run that has lasted longer was suspended with the app, so what it fetched may be old. */
+const MAX_RUN_DURATION_MS = 5 * MINUTE_MS;
 
 interface RefreshContext {
   services: Services;
@@ -29,6 +31,7 @@ interface RefreshContext {
 
 interface RunState {
   isForced: boolean;
+  startedAt: number;
   /** The `requestDays` with which each pointKey was requested in this run. */
   requestedDays: Map<string, number>;
 }
@@ -38,8 +41,13 @@ export function createRefresh(context: RefreshContext) {
   const { services, stores, forecastCache, alertScheduler } = context;
   let activeRun: { state: RunState; result: Promise<boolean> } | null = null;
   let backoff: TimeRange | null = null;
+  const enqueuePointRefresh = createTaskQueue();
 
   const getRequestDays = () => getTierLimits(stores.settings.getState()).requestDays;
+
+  function createRunState(isForced: boolean): RunState {
+    return { isForced, startedAt: services.clock.getTime(), requestedDays: new Map() };
+  }
 
   function pruneCache(): Promise<void> {
     const savedPoints = [...stores.fields.getState(), ...stores.checkpoints.getState()];
@@ -50,7 +58,7 @@ export function createRefresh(context: RefreshContext) {
   async function selectFieldBatch(state: RunState) {
     const fields = stores.fields.getState();
     const settings = stores.settings.getState();
-    const { isForced } = state;
+    const { isForced, startedAt } = state;
     const requestDays = getRequestDays();
     const now = services.clock.getTime();
     const points = await selectNextBatch(forecastCache, {
@@ -63,7 +71,8 @@ export function createRefresh(context: RefreshContext) {
     const isOutdated =
       fields !== stores.fields.getState() ||
       requestDays !== getRequestDays() ||
-      isForced !== state.isForced;
+      isForced !== state.isForced ||
+      startedAt !== state.startedAt;
     return { points, requestDays, isOutdated };
   }
 
@@ -80,8 +89,18 @@ export function createRefresh(context: RefreshContext) {
     }
   }
 
+  /** Plans a second time when `kpRefresh` changes the bins after KP_WAIT_MS. */
+  async function sendAlerts(kpRefresh = Promise.resolve()): Promise<void> {
+    await waitAtMost(kpRefresh, KP_WAIT_MS);
+    const plannedBins = stores.kpBins.getState();
+    await alertScheduler.sendRefreshAlerts();
+    void kpRefresh.then(async () => {
+      if (stores.kpBins.getState() !== plannedBins) await alertScheduler.sendRefreshAlerts();
+    });
+  }
+
   async function executeRun(state: RunState): Promise<boolean> {
-    const isOnline = await services.connectivity.isOnline();
+    const isOnline = await services.connectivity.isOnline().catch(() => true);
     stores.status.setState({ isOnline });
     let kpRefresh: Promise<void> | undefined;
     let isSuccessful = false;
@@ -108,11 +127,8 @@ export function createRefresh(context: RefreshContext) {
       hasRefreshFailed: isOnline && !isSuccessful,
     });
 
-    if (kpRefresh) {
-      if (isSuccessful) void refreshModelRuns(context);
-      await waitAtMost(kpRefresh, KP_WAIT_MS);
-    }
-    await alertScheduler.sendRefreshAlerts();
+    if (kpRefresh && isSuccessful) void refreshModelRuns(context);
+    await sendAlerts(kpRefresh);
     await pruneCache();
     return isSuccessful;
   }
@@ -123,9 +139,13 @@ export function createRefresh(context: RefreshContext) {
    */
   function refreshForecasts({ isForced } = { isForced: false }): Promise<boolean> {
     if (activeRun) {
-      activeRun.state.isForced ||= isForced;
+      const { state } = activeRun;
+      state.isForced ||= isForced;
+      if (services.clock.getTime() - state.startedAt > MAX_RUN_DURATION_MS) {
+        Object.assign(state, createRunState(state.isForced));
+      }
     } else {
-      const state = { isForced, requestedDays: new Map() };
+      const state = createRunState(isForced);
       activeRun = { state, result: executeRun(state) };
     }
     return activeRun.result;
@@ -135,12 +155,11 @@ export function createRefresh(context: RefreshContext) {
   async function refreshIfDue({ ignoresBackoff } = { ignoresBackoff: false }): Promise<void> {
     const now = services.clock.getTime();
     if (!ignoresBackoff && backoff && backoff.start <= now && now < backoff.end) return;
-    const { points } = await selectFieldBatch({ isForced: false, requestedDays: new Map() });
+    const { points } = await selectFieldBatch(createRunState(false));
     if (points.length > 0) await refreshForecasts();
   }
 
-  /** Fetches those of the map's `points` that are due. Rejects when the request fails. */
-  async function refreshPoints(points: readonly Coordinates[]): Promise<void> {
+  async function fetchDuePoints(points: readonly Coordinates[]): Promise<void> {
     const requestDays = getRequestDays();
     const duePoints = await selectNextBatch(forecastCache, {
       points,
@@ -150,6 +169,12 @@ export function createRefresh(context: RefreshContext) {
     if (duePoints.length === 0) return;
     await forecastCache.fetchForecasts(duePoints, requestDays);
     await pruneCache();
+  }
+
+  /** Fetches those of the map's `points` that are due. Rejects when the request fails. */
+  function refreshPoints(points: readonly Coordinates[]): Promise<void> {
+    // One call at a time, so that a point that is already in flight is not requested again.
+    return enqueuePointRefresh(() => fetchDuePoints(points));
   }
 
   return { refreshForecasts, refreshIfDue, refreshPoints };

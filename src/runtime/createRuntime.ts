@@ -39,11 +39,14 @@ export function createRuntime(services: Services) {
   /** Works from a headless start. Resolves to whether the refresh succeeded. */
   async function runBackgroundRefresh(): Promise<boolean> {
     await loadStores();
+    const { isPro } = stores.settings.getState();
+    // In parallel, so that a slow store delays no cancellation.
     const [isSuccessful] = await Promise.all([
       refresh.refreshForecasts({ isForced: true }),
       subscription.checkStatus(),
     ]);
-    return isSuccessful;
+    const hasTierChanged = stores.settings.getState().isPro !== isPro;
+    return hasTierChanged ? refresh.refreshForecasts() : isSuccessful;
   }
 
   async function eraseAllData(): Promise<void> {

@@ -54,10 +54,11 @@ export function createForecastCache(options: ForecastCacheOptions) {
   /** One request, after any earlier one has ended. Resolves to whether every forecast is usable. */
   function fetchForecasts(points: readonly Coordinates[], requestDays: number): Promise<boolean> {
     return enqueueRequest(async () => {
+      // Read before the request, because the system can suspend the app before it sees the response.
+      const fetchedAt = clock.getTime();
       const forecasts = await fetchWithRetries(queryClient, 'forecasts', () =>
         source.fetchForecasts(points.map(roundCoordinates), requestDays),
       );
-      const fetchedAt = clock.getTime();
       const usableFlags = await mapInTimeSlices(forecasts, (forecast) =>
         storeForecast({ ...forecast, fetchedAt, requestDays }),
       );
@@ -81,9 +82,10 @@ export function createForecastCache(options: ForecastCacheOptions) {
 
     const entries = await mapInTimeSlices(otherKeys, async (pointKey) => ({
       pointKey,
-      fetchedAt: (await loadForecast(pointKey))?.fetchedAt ?? 0,
+      // Absolute, so that a new point is not the oldest after the clock is set back.
+      ageMs: Math.abs(clock.getTime() - ((await loadForecast(pointKey))?.fetchedAt ?? 0)),
     }));
-    entries.sort((first, second) => second.fetchedAt - first.fetchedAt);
+    entries.sort((first, second) => first.ageMs - second.ageMs);
     await deleteForecasts(entries.slice(MAX_UNSAVED_POINT_COUNT).map(({ pointKey }) => pointKey));
   }
 
