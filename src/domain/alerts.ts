@@ -71,9 +71,10 @@ export function getWindowState(window: AlertWindow, now: number): WindowState {
   return now >= window.start ? 'open' : 'forecast';
 }
 
-/** The first instant that `item` is about, which selects the forecast day to open. */
+/** The first instant from `event` on that `item` is about; it selects the forecast day to open. */
 export function getItemTime(item: AlertItem, event: AlertEvent): number {
-  return item.cancelledRanges[0]?.start ?? item.windows[0]?.start ?? event.createdAt;
+  const firstRange = item.cancelledRanges[0] ?? item.windows[0];
+  return Math.max(firstRange?.start ?? 0, event.createdAt);
 }
 
 /** Drops the oldest events beyond the bounds. */

@@ -1,13 +1,13 @@
 import type { AlertItem, AlertWindow, AnnouncedHours } from './alerts';
 import { getPointKey } from './coordinates';
-import { findHourAt, getColorAt, type EvaluatedForecast } from './evaluatedForecast';
+import { findHourAt, getColorAt, getHourStart, type EvaluatedForecast } from './evaluatedForecast';
 import type { Field } from './field';
 import { isStale } from './freshness';
 import { getModelAgreement } from './modelAgreement';
 import { listThresholds } from './thresholds';
 import { getOverlapMs, HOUR_MS, type TimeRange } from './time';
 import { listReasons, type Breach } from './verdict';
-import { listWindowsInRange } from './windows';
+import { isWindowOpen, listWindowsInRange } from './windows';
 
 /** Alerts and morning notices look this far ahead. */
 export const ALERT_HORIZON_MS = 48 * HOUR_MS;
@@ -29,15 +29,19 @@ export interface FieldAlertPlan {
   announcement: AlertItem | null;
 }
 
-/** The distinct starts of the hours of `ranges` that have not ended, ascending. */
-function listRemainingHours(ranges: readonly TimeRange[], now: number): number[] {
+/** The distinct starts of the hours of `ranges` that end after `fromTime`, ascending. */
+function listHourStarts(ranges: readonly TimeRange[], fromTime = -Infinity): number[] {
   const hourStarts = new Set<number>();
   for (const { start, end } of ranges) {
     for (let time = start; time < end; time += HOUR_MS) {
-      if (time + HOUR_MS > now) hourStarts.add(time);
+      if (time + HOUR_MS > fromTime) hourStarts.add(time);
     }
   }
   return [...hourStarts].sort((first, second) => first - second);
+}
+
+function containsTime(ranges: readonly TimeRange[], time: number): boolean {
+  return ranges.some((range) => isWindowOpen(range, time));
 }
 
 /** Joins ascending `hourStarts` into runs. */
@@ -58,7 +62,9 @@ function computeFingerprint(forecast: EvaluatedForecast): string {
   return [
     getPointKey(forecast),
     methodId,
-    listThresholds(forecast.rules).map(({ comparison, limit }) => `${comparison}${limit}`),
+    listThresholds(forecast.rules).map(
+      ({ metric, comparison, limit }) => metric + comparison + limit,
+    ),
     sensitiveDirections,
     rainfastHours,
     typeof workingHours === 'object' ? [workingHours.from, workingHours.to] : workingHours,
@@ -92,20 +98,20 @@ function listCancellingBreaches(forecast: EvaluatedForecast, time: number): Brea
 }
 
 function planCancellation(
-  field: Field,
+  { field, now }: FieldAlertInput,
   forecast: EvaluatedForecast,
-  announcedHours: readonly number[],
+  announcedRanges: readonly TimeRange[],
 ): AlertItem | null {
-  const cancelledHours = announcedHours.filter(
+  const cancelledHours = listHourStarts(announcedRanges, now).filter(
     (time) => listCancellingBreaches(forecast, time).length > 0,
   );
   if (cancelledHours.length === 0) return null;
 
   const cancelledRanges = joinHours(cancelledHours);
-  const affectedWindows = joinHours(announcedHours).filter((window) =>
+  const affectedWindows = announcedRanges.filter((window) =>
     cancelledRanges.some((range) => getOverlapMs(window, range) > 0),
   );
-  const greenHours = listRemainingHours(affectedWindows, -Infinity).filter(
+  const greenHours = listHourStarts(affectedWindows, now).filter(
     (time) => getColorAt(forecast, time) === 'green',
   );
   return {
@@ -119,17 +125,15 @@ function planCancellation(
 function planAnnouncement(
   { field, now, minWindowH }: FieldAlertInput,
   forecast: EvaluatedForecast,
-  announcedHours: ReadonlySet<number>,
+  announcedRanges: readonly TimeRange[],
 ): AlertItem | null {
   if (minWindowH === null || isStale(forecast, now)) return null;
 
+  const countNewHours = (window: TimeRange) =>
+    listHourStarts([window]).filter((time) => !containsTime(announcedRanges, time)).length;
   const windows = listWindowsInRange(forecast.windows, { start: now, end: now + ALERT_HORIZON_MS })
-    .filter((window) => {
-      const newHours = listRemainingHours([window], now).filter(
-        (time) => !announcedHours.has(time),
-      );
-      return newHours.length >= minWindowH;
-    })
+    .map(({ start, end }) => ({ start: Math.max(start, getHourStart(forecast, now)), end }))
+    .filter((window) => countNewHours(window) >= minWindowH)
     .map((window) => ({
       ...createAlertWindow(window),
       agreement: getModelAgreement(forecast, window),
@@ -139,22 +143,24 @@ function planAnnouncement(
 
 /** Compares a field's announced hours with its current verdicts. */
 export function planFieldAlerts(input: FieldAlertInput): FieldAlertPlan {
-  const { field, forecast, announced, now, isRefresh } = input;
+  const { field, forecast, announced, isRefresh } = input;
   if (!forecast) return { announced, cancellation: null, announcement: null };
 
   const fingerprint = computeFingerprint(forecast);
-  let hours = listRemainingHours(announced?.ranges ?? [], now);
-  if (announced?.fingerprint !== fingerprint) {
-    hours = hours.filter((time) => getColorAt(forecast, time) === 'green');
-  }
+  const isEdited = announced?.fingerprint !== fingerprint;
+  // Hours expire by the provider's `startTime`, so that a wrong device clock cannot drop them.
+  const previousRanges = joinHours(
+    listHourStarts(announced?.ranges ?? [], forecast.startTime).filter(
+      (time) => !isEdited || containsTime(forecast.windows, time),
+    ),
+  );
 
-  const cancellation = isRefresh ? planCancellation(field, forecast, hours) : null;
-  if (cancellation) {
-    hours = hours.filter((time) => listCancellingBreaches(forecast, time).length === 0);
-  }
-  const announcement = isRefresh ? planAnnouncement(input, forecast, new Set(hours)) : null;
+  const cancellation = isRefresh ? planCancellation(input, forecast, previousRanges) : null;
+  const announcement = isRefresh ? planAnnouncement(input, forecast, previousRanges) : null;
   const ranges = joinHours(
-    listRemainingHours([...joinHours(hours), ...(announcement?.windows ?? [])], now),
+    listHourStarts([...previousRanges, ...(announcement?.windows ?? [])]).filter(
+      (time) => !containsTime(cancellation?.cancelledRanges ?? [], time),
+    ),
   );
   return { announced: { fieldId: field.id, fingerprint, ranges }, cancellation, announcement };
 }

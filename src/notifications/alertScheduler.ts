@@ -1,44 +1,26 @@
-import { formatAlertBody, formatAlertTitle } from './alertText';
+import { createEventNotifier } from './eventNotifier';
 import { planAlerts, type AlertContext } from './planAlerts';
 import type { NotificationPermission } from '../core/notifier';
 import { createTaskQueue } from '../core/tasks';
-import { getItemTime, type AlertEvent } from '../domain/alerts';
-import { createI18n } from '../i18n/createI18n';
+import type { AlertState } from '../domain/alerts';
 import { reportStorageFailure } from '../store/settingsActions';
-
-function concernsFutureHours({ items }: AlertEvent, now: number): boolean {
-  return items.some((item) =>
-    [...item.windows, ...item.cancelledRanges].some((range) => range.end > now),
-  );
-}
 
 /** Plans alerts, saves them, and only then hands them to the operating system. */
 export function createAlertScheduler(context: AlertContext) {
   const { stores } = context;
-  const { notifier, clock } = context.services;
+  const { notifier } = context.services;
+  const eventNotifier = createEventNotifier(context);
   const enqueueTask = createTaskQueue();
+  let hasSaveFailed = false;
 
-  function configureChannels(): Promise<void> {
-    const { t } = createI18n(stores.settings.getState());
-    return notifier.configureChannels({
-      morning: t('alerts.channels.morning'),
-      window_open: t('alerts.channels.window_open'),
-      window_cancelled: t('alerts.channels.window_cancelled'),
-    });
-  }
-
-  async function scheduleEvent(event: AlertEvent, time: number | null): Promise<void> {
-    const item = event.items.find(({ fieldId }) => fieldId !== null);
-    if (!item?.fieldId) return;
-    const i18n = createI18n(stores.settings.getState());
-    await notifier.scheduleNotification({
-      id: event.id,
-      channel: event.type,
-      title: formatAlertTitle(event, i18n),
-      body: formatAlertBody(event, time ?? clock.getTime(), i18n),
-      time,
-      target: { fieldId: item.fieldId, time: getItemTime(item, event) },
-    });
+  async function saveState(getNextState: (state: AlertState) => AlertState | Promise<AlertState>) {
+    try {
+      await stores.alerts.updateState(getNextState);
+      hasSaveFailed = false;
+    } catch {
+      hasSaveFailed = true;
+      reportStorageFailure(stores);
+    }
   }
 
   /** A kill before the last save delivers again under the same id, which replaces the first. */
@@ -46,47 +28,38 @@ export function createAlertScheduler(context: AlertContext) {
     const { history, undeliveredIds } = stores.alerts.getState();
     if (undeliveredIds.length === 0) return;
 
-    const events = history.filter(
-      (event) => undeliveredIds.includes(event.id) && concernsFutureHours(event, clock.getTime()),
-    );
-    if (isPermitted) {
-      for (const event of events.toReversed()) await scheduleEvent(event, null);
+    const deferredIds: string[] = [];
+    const events = isPermitted ? history.filter(({ id }) => undeliveredIds.includes(id)) : [];
+    for (const event of events.toReversed()) {
+      // After a restart, an unsaved window would be announced again and never cancelled.
+      if (hasSaveFailed && event.type === 'window_open') deferredIds.push(event.id);
+      else await eventNotifier.displayEvent(event).catch(() => deferredIds.push(event.id));
     }
-    await stores.alerts
-      .updateState((state) => ({ ...state, undeliveredIds: [] }))
-      .catch(() => reportStorageFailure(stores));
-  }
-
-  /** A notice that is due is never cancelled, because Android can deliver it up to an hour late. */
-  async function cancelMornings(
-    previousMornings: readonly AlertEvent[],
-    keptMornings: readonly AlertEvent[],
-  ): Promise<void> {
-    for (const { id, createdAt } of previousMornings) {
-      const isKept = keptMornings.some((morning) => morning.id === id);
-      if (!isKept && createdAt > clock.getTime()) await notifier.cancelNotification(id);
-    }
+    await saveState((state) => ({ ...state, undeliveredIds: deferredIds }));
   }
 
   async function updateAlerts(isRefresh: boolean): Promise<void> {
-    await stores.alerts
-      .updateState(async (state) => {
-        const nextState = await planAlerts(context, state, isRefresh);
-        await cancelMornings(state.scheduledMornings, nextState.scheduledMornings);
-        return nextState;
-      })
-      .catch(() => reportStorageFailure(stores));
+    await saveState(async (state) => {
+      const nextState = await planAlerts(context, state, isRefresh);
+      // Before the save, so that a kill leaves no notification with windows that the state lacks.
+      await eventNotifier.cancelOutdatedMornings(
+        state.scheduledMornings,
+        nextState.scheduledMornings,
+      );
+      // The store skips an identical state, so a copy retries a failed save.
+      return hasSaveFailed ? { ...nextState } : nextState;
+    });
 
     try {
-      await configureChannels();
+      await eventNotifier.configureChannels();
       const { isGranted } = await notifier.getPermission();
       await deliverEvents(isGranted);
       if (!isGranted) return;
       for (const morning of stores.alerts.getState().scheduledMornings) {
-        await scheduleEvent(morning, morning.createdAt);
+        await eventNotifier.scheduleEvent(morning, morning.createdAt);
       }
     } catch {
-      // The events are in the history and in `undeliveredIds`, so the next update delivers them.
+      // The next update repeats these calls from `undeliveredIds` and `scheduledMornings`.
     }
   }
 
@@ -98,7 +71,7 @@ export function createAlertScheduler(context: AlertContext) {
     /** After a refresh. It can create one window alert and one cancellation. */
     sendRefreshAlerts: () => enqueueTask(() => updateAlerts(true)),
     async requestPermission(): Promise<NotificationPermission> {
-      await configureChannels();
+      await eventNotifier.configureChannels();
       const permission = await notifier.requestPermission();
       await syncAlerts();
       return permission;

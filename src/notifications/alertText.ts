@@ -1,12 +1,19 @@
-import type { AlertEvent, AlertItem, AlertType, AlertWindow } from '../domain/alerts';
-import { getLocalDay } from '../domain/localTime';
+import type { AlertEvent, AlertItem, AlertType } from '../domain/alerts';
+import { getLocalDay, getUtcOffsetMinutes, type TimeZone } from '../domain/localTime';
 import type { TimeRange } from '../domain/time';
 import { countHoursInRange } from '../domain/windows';
 import type { I18n } from '../i18n/createI18n';
+import { formatUtcOffset } from '../i18n/timeFormat';
 
 /** A lock screen shows about this many lines; the history shows everything. */
 const MAX_BODY_ITEM_COUNT = 5;
 const MAX_BODY_RANGE_COUNT = 3;
+
+interface DisplayContext {
+  shownAt: number;
+  deviceZone: TimeZone;
+  i18n: I18n;
+}
 
 /** "Sat 7–11 AM": a weekday stays right however late the notification is read. */
 function formatRanges(ranges: readonly TimeRange[], { zone }: AlertItem, i18n: I18n): string {
@@ -36,16 +43,33 @@ export function listItemNotes(item: AlertItem, type: AlertType, i18n: I18n): str
   return [reasons ? t('alerts.noWindowBecause', { reasons }) : t('alerts.noWindow')];
 }
 
-function formatItemLine(item: AlertItem, type: AlertType, i18n: I18n): string {
-  const formatWindow = (window: AlertWindow) =>
-    formatRanges([window], item, i18n) +
-    (window.agreement ? ` (${i18n.formatAgreement(window.agreement)})` : '');
-  const windowTexts = item.windows.slice(0, MAX_BODY_RANGE_COUNT).map(formatWindow);
-  const omittedCount = item.windows.length - windowTexts.length;
-  if (omittedCount > 0) windowTexts.push(i18n.t('alerts.moreWindows', { count: omittedCount }));
+/** An agreement that all listed windows share is stated once, after the last. */
+function formatWindows(item: AlertItem, i18n: I18n): string {
+  const windows = item.windows.slice(0, MAX_BODY_RANGE_COUNT);
+  const suffixes = windows.map(({ agreement }) =>
+    agreement ? ` (${i18n.formatAgreement(agreement)})` : '',
+  );
+  if (new Set(suffixes).size === 1) suffixes.fill('', 0, -1);
+  const texts = windows.map(
+    (window, index) => formatRanges([window], item, i18n) + suffixes[index],
+  );
+  const omittedCount = item.windows.length - windows.length;
+  if (omittedCount > 0) texts.push(i18n.t('alerts.moreWindows', { count: omittedCount }));
+  return texts.join(', ');
+}
 
-  const text = [...listItemNotes(item, type, i18n), windowTexts.join(', ')].join(' ').trim();
-  return i18n.t('common.labelled', { label: item.fieldName, text });
+/** "North", or "North (UTC−5)" when the field's clock differs from the device's. */
+function formatFieldLabel({ fieldName, zone }: AlertItem, context: DisplayContext): string {
+  const { shownAt, deviceZone } = context;
+  return getUtcOffsetMinutes(shownAt, zone) === getUtcOffsetMinutes(shownAt, deviceZone)
+    ? fieldName
+    : `${fieldName} (${formatUtcOffset(shownAt, zone)})`;
+}
+
+function formatItemLine(item: AlertItem, type: AlertType, context: DisplayContext): string {
+  const { i18n } = context;
+  const text = [...listItemNotes(item, type, i18n), formatWindows(item, i18n)].join(' ').trim();
+  return i18n.t('common.labelled', { label: formatFieldLabel(item, context), text });
 }
 
 export function formatAlertTitle({ type, items, createdAt }: AlertEvent, { t }: I18n): string {
@@ -67,9 +91,12 @@ export function formatFetchNote({ items }: AlertEvent, shownAt: number, i18n: I1
   return i18n.t('alerts.forecastFrom', { time });
 }
 
-export function formatAlertBody(event: AlertEvent, shownAt: number, i18n: I18n): string {
+export function formatAlertBody(event: AlertEvent, context: DisplayContext): string {
+  const { shownAt, i18n } = context;
   const { type, items } = event;
-  const lines = items.slice(0, MAX_BODY_ITEM_COUNT).map((item) => formatItemLine(item, type, i18n));
+  const lines = items
+    .slice(0, MAX_BODY_ITEM_COUNT)
+    .map((item) => formatItemLine(item, type, context));
   const otherItems = items.slice(MAX_BODY_ITEM_COUNT);
 
   if (otherItems.length > 0 && type === 'window_cancelled') {
