@@ -36,7 +36,7 @@ const FILE_TYPE = 'amaina-backup';
 
 const headerSchema = z.object({ type: z.literal(FILE_TYPE), formatVersion: z.int().positive() });
 // Parsing strips the omitted keys, so the tier is neither written nor read.
-const backupSettingsSchema = settingsSchema.omit({
+export const backupSettingsSchema = settingsSchema.omit({
   isPro: true,
   proCheckedAt: true,
   hasCompletedOnboarding: true,
@@ -53,15 +53,16 @@ const contentSchema = z.object({
 });
 
 export function serializeBackup(backup: Backup): string {
-  const settings = backupSettingsSchema.parse(backup.settings);
-  return JSON.stringify({ type: FILE_TYPE, formatVersion: FORMAT_VERSION, ...backup, settings });
+  return JSON.stringify({ type: FILE_TYPE, formatVersion: FORMAT_VERSION, ...backup });
 }
 
 /** Validates the whole of `file`: one invalid record makes it `damaged`. */
 export async function readBackup(file: PickedFile): Promise<BackupResult> {
   if (file.sizeBytes > MAX_BACKUP_MB * 1024 * 1024) return { error: 'too_large' };
 
-  const text = new TextDecoder().decode(await file.readBytes());
+  // Unlike TextDecoder, this also reads the UTF-16 that some Windows editors save.
+  const { legacyHookDecode } = await import('@exodus/bytes/encoding-lite.js');
+  const text = legacyHookDecode(await file.readBytes());
   const json = parseJson(text);
   const header = headerSchema.safeParse(json).data;
   if (!header) return { error: text.includes(FILE_TYPE) ? 'damaged' : 'not_backup' };

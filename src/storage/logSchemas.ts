@@ -90,8 +90,9 @@ export const logEntrySchema = z.object({
   windows: z.array(timeRangeSchema),
   sharedAt: timeSchema,
   note: z.string().nullable(),
+  // Every key is optional, so only a strict object detects a corrupt one.
   application: z
-    .object({
+    .strictObject({
       product: z.string(),
       rate: z.string(),
       areaHa: z.number(),

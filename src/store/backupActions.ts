@@ -1,13 +1,12 @@
 import type { Stores } from './createStores';
-import { activateField } from './fieldActions';
 import { loadLogRecords } from './logActions';
-import { listNewRecords } from './records';
+import { appendNewRecords, listNewRecords } from './records';
 import { updateSettings } from './settingsActions';
 import { mapInTimeSlices } from '../core/tasks';
 import { trimHistory } from '../domain/alerts';
-import { findActiveField, type Field } from '../domain/field';
+import type { Field } from '../domain/field';
 import { TIER_LIMITS } from '../domain/tiers';
-import type { Backup } from '../files/backup';
+import { backupSettingsSchema, type Backup } from '../files/backup';
 
 // Storage is capped at the Pro limits. On the free tier the excess stays hidden, as after a lapse.
 const { maxCheckpoints, maxMorningFields } = TIER_LIMITS.pro;
@@ -15,10 +14,10 @@ const { maxCheckpoints, maxMorningFields } = TIER_LIMITS.pro;
 export async function collectBackup(stores: Stores, now: number): Promise<Backup> {
   return {
     createdAt: now,
-    settings: stores.settings.getState(),
-    fields: stores.fields.getState(),
-    profiles: stores.profiles.getState(),
-    checkpoints: stores.checkpoints.getState(),
+    settings: backupSettingsSchema.parse(await stores.settings.loadState()),
+    fields: await stores.fields.loadState(),
+    profiles: await stores.profiles.loadState(),
+    checkpoints: await stores.checkpoints.loadState(),
     history: (await stores.alerts.loadState()).history,
     log: await loadLogRecords(stores),
   };
@@ -26,14 +25,17 @@ export async function collectBackup(stores: Stores, now: number): Promise<Backup
 
 /** The part of `backup` that a restore would add: an existing record always wins. */
 export async function selectNewRecords(stores: Stores, backup: Backup): Promise<Backup> {
-  const checkpoints = stores.checkpoints.getState();
-  const freeCheckpointCount = Math.max(0, maxCheckpoints - checkpoints.length);
+  const checkpoints = await stores.checkpoints.loadState();
+  const { history } = await stores.alerts.loadState();
   return {
     ...backup,
-    fields: listNewRecords(stores.fields.getState(), backup.fields),
-    profiles: listNewRecords(stores.profiles.getState(), backup.profiles),
-    checkpoints: listNewRecords(checkpoints, backup.checkpoints).slice(0, freeCheckpointCount),
-    history: listNewRecords((await stores.alerts.loadState()).history, backup.history),
+    fields: listNewRecords(await stores.fields.loadState(), backup.fields),
+    profiles: listNewRecords(await stores.profiles.loadState(), backup.profiles),
+    checkpoints: appendNewRecords(checkpoints, backup.checkpoints).slice(
+      checkpoints.length,
+      maxCheckpoints,
+    ),
+    history: trimHistory(appendNewRecords(history, backup.history)).slice(history.length),
     log: listNewRecords(await stores.log.loadState(), backup.log),
   };
 }
@@ -50,24 +52,27 @@ export async function restoreBackup(
   { includesSettings }: { includesSettings: boolean },
 ): Promise<void> {
   const added = await selectNewRecords(stores, backup);
-  await stores.profiles.updateState((profiles) => [...profiles, ...added.profiles]);
-  await stores.fields.updateState((fields) => limitMorningFields([...fields, ...added.fields]));
-  await stores.checkpoints.updateState((checkpoints) => [...checkpoints, ...added.checkpoints]);
+  await stores.profiles.updateState((profiles) => appendNewRecords(profiles, added.profiles));
+  await stores.fields.updateState((fields) =>
+    limitMorningFields(appendNewRecords(fields, added.fields)),
+  );
+  await stores.checkpoints.updateState((checkpoints) =>
+    appendNewRecords(checkpoints, added.checkpoints),
+  );
   await stores.alerts.updateState((state) => {
-    const events = [...state.history, ...added.history];
-    events.sort((first, second) => second.createdAt - first.createdAt);
-    return { ...state, history: trimHistory(events) };
+    const history = appendNewRecords(state.history, added.history);
+    history.sort((first, second) => second.createdAt - first.createdAt);
+    return { ...state, history };
   });
   const addedEntries = await mapInTimeSlices(added.log, async ({ snapshot, ...entry }) => {
     if (snapshot) await stores.snapshotFiles.saveItem(entry.id, snapshot);
     return entry;
   });
-  await stores.log.updateState((entries) => [...entries, ...addedEntries]);
+  await stores.log.updateState((entries) => appendNewRecords(entries, addedEntries));
   if (includesSettings) await updateSettings(stores, backup.settings);
-
-  const { activeFieldId } = stores.settings.getState();
-  const activeField = findActiveField(stores.fields.getState(), activeFieldId);
-  if (activeField) await activateField(stores, activeField.id);
+  if (stores.fields.getState().length > 0) {
+    await updateSettings(stores, { hasCompletedOnboarding: true });
+  }
 }
 
 /** Deletes every record. The tier stays, because it belongs to the store account. */
@@ -77,6 +82,6 @@ export async function eraseRecords(stores: Stores): Promise<void> {
   await stores.checkpoints.eraseState();
   await stores.log.eraseState();
   await stores.snapshotFiles.deleteItems(await stores.snapshotFiles.listKeys());
-  const { isPro, proCheckedAt } = stores.settings.getState();
+  const { isPro, proCheckedAt } = await stores.settings.loadState();
   await stores.settings.eraseState({ ...stores.settings.getInitialState(), isPro, proCheckedAt });
 }

@@ -57,10 +57,10 @@ export async function shareAndLogReport(
   }
 }
 
-/** Every entry with its snapshot. */
+/** Every entry with its snapshot. One unreadable snapshot does not prevent an export of the rest. */
 export async function loadLogRecords(stores: Stores): Promise<LogRecord[]> {
   return mapInTimeSlices(await stores.log.loadState(), async (entry) => ({
     ...entry,
-    snapshot: await stores.snapshotFiles.loadItem(entry.id),
+    snapshot: await stores.snapshotFiles.loadItem(entry.id).catch(() => null),
   }));
 }

@@ -29,3 +29,10 @@ export function listNewRecords<Item extends Identified>(
     return isNew;
   });
 }
+
+export function appendNewRecords<Item extends Identified>(
+  records: readonly Item[],
+  candidates: readonly Item[],
+): Item[] {
+  return [...records, ...listNewRecords(records, candidates)];
+}
