@@ -11,14 +11,14 @@ export class NewerFormatError extends Error {
 }
 
 export interface StoredDocument {
-  data?: unknown;
+  data: unknown;
   /** Records that failed validation. Every save carries them along unchanged. */
   quarantine: unknown[];
 }
 
-const documentSchema = z.object({
-  formatVersion: z.int().positive(),
-  data: z.unknown().optional(),
+const versionSchema = z.object({ formatVersion: z.int().positive() });
+const documentSchema = versionSchema.extend({
+  data: z.unknown().nonoptional(),
   quarantine: z.array(z.unknown()).catch([]),
 });
 
@@ -33,11 +33,10 @@ export function parseJson(text: string): unknown {
 
 /** Null when `text` is not a document. Throws NewerFormatError for a later release's document. */
 export function parseDocument(text: string): StoredDocument | null {
-  const document = documentSchema.safeParse(parseJson(text)).data ?? null;
-  if (document && document.formatVersion > FORMAT_VERSION) {
-    throw new NewerFormatError(document.formatVersion);
-  }
-  return document;
+  const json = parseJson(text);
+  const formatVersion = versionSchema.safeParse(json).data?.formatVersion;
+  if (formatVersion && formatVersion > FORMAT_VERSION) throw new NewerFormatError(formatVersion);
+  return documentSchema.safeParse(json).data ?? null;
 }
 
 export function serializeDocument(data: unknown, quarantine: readonly unknown[] = []): string {

@@ -27,7 +27,7 @@ function parseObject(data: unknown, rejected: unknown[]): Record<string, unknown
 
 /** Each setting is a record: an invalid or absent one takes its default. */
 function createSettingsParser(defaultSettings: Settings): DataParser<Settings> {
-  const partialSchema = settingsSchema.partial();
+  const partialSchema = z.strictObject(settingsSchema.shape).partial();
   return (data, rejected) => {
     const settings = { ...defaultSettings };
     for (const [key, value] of Object.entries(parseObject(data, rejected))) {
@@ -40,7 +40,9 @@ function createSettingsParser(defaultSettings: Settings): DataParser<Settings> {
 }
 
 function parseAlertState(data: unknown, rejected: unknown[]): AlertState {
-  const { announced, history, scheduledMornings, undeliveredIds } = parseObject(data, rejected);
+  const { announced, history, scheduledMornings, undeliveredIds, ...unknownProperties } =
+    parseObject(data, rejected);
+  if (Object.keys(unknownProperties).length > 0) rejected.push(unknownProperties);
   const parseEvents = createListParser(alertEventSchema);
   return {
     announced: createListParser(announcedHoursSchema)(announced, rejected),

@@ -16,20 +16,24 @@ export function createKeyTextStorage(storage: KeyValueStorage, key: string): Tex
   };
 }
 
+/** A move deletes its target first, so an interrupted one leaves the temporary file as the only copy. */
 export function createFileTextStorage(storage: FileStorage, path: string): TextStorage {
   const temporaryPath = path + TEMPORARY_SUFFIX;
 
-  /** Completes a move that was interrupted after it deleted `path`. */
-  async function recoverTemporaryFile(): Promise<string | null> {
+  /** Null when the temporary file is missing or partial. */
+  async function readTemporaryText(): Promise<string | null> {
     const text = await storage.readText(temporaryPath);
-    if (text === null || parseJson(text) === undefined) return null;
-    await storage.moveFile(temporaryPath, path);
-    return text;
+    return text === null || parseJson(text) === undefined ? null : text;
+  }
+
+  async function hasInterruptedMove(): Promise<boolean> {
+    return (await readTemporaryText()) !== null && (await storage.readText(path)) === null;
   }
 
   return {
-    readText: async () => (await storage.readText(path)) ?? recoverTemporaryFile(),
+    readText: async () => (await storage.readText(path)) ?? readTemporaryText(),
     async writeText(text) {
+      if (await hasInterruptedMove()) await storage.moveFile(temporaryPath, path);
       await storage.writeText(temporaryPath, text);
       await storage.moveFile(temporaryPath, path);
     },
