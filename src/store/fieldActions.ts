@@ -15,6 +15,12 @@ export const DEFAULT_FIELD_OPTIONS: Omit<FieldDraft, 'name' | keyof FieldGeometr
   painted: true,
 };
 
+/** Puts `fallbackField` in the morning notice when none of `fields` is in it. */
+function ensureMorningField(fields: Field[], fallbackField: Field | undefined): Field[] {
+  if (!fallbackField || fields.some((field) => field.inMorning)) return fields;
+  return updateRecord(fields, fallbackField.id, { inMorning: true });
+}
+
 /** The choice applies even when it cannot be saved. */
 export async function activateField(stores: Stores, fieldId: string): Promise<void> {
   await updateSettings(stores, { activeFieldId: fieldId, hasCompletedOnboarding: true }).catch(() =>
@@ -31,15 +37,17 @@ export async function addFields(
   { system, clock }: Services,
   drafts: readonly FieldDraft[],
 ): Promise<void> {
-  const hasMorningField = stores.fields.getState().some((field) => field.inMorning);
-  const newFields = drafts.map((draft, index) => ({
+  const newFields = drafts.map((draft) => ({
     ...draft,
     id: system.createId(),
     createdAt: clock.getTime(),
-    inMorning: index === 0 && !hasMorningField,
+    inMorning: false,
   }));
-  await stores.fields.updateState((fields) => [...fields, ...newFields]);
-  if (newFields[0]) await activateField(stores, newFields[0].id);
+  const [firstField] = newFields;
+  await stores.fields.updateState((fields) =>
+    ensureMorningField([...fields, ...newFields], firstField),
+  );
+  if (firstField) await activateField(stores, firstField.id);
 }
 
 export function updateField(
@@ -54,10 +62,8 @@ export function updateField(
 export function deleteField(stores: Stores, fieldId: string): Promise<void> {
   return stores.fields.updateState((fields) => {
     const remainingFields = removeRecord(fields, fieldId);
-    const [firstField] = remainingFields;
-    return firstField && !remainingFields.some((field) => field.inMorning)
-      ? updateRecord(remainingFields, firstField.id, { inMorning: true })
-      : remainingFields;
+    const wasInMorning = fields.some(({ id, inMorning }) => id === fieldId && inMorning);
+    return wasInMorning ? ensureMorningField(remainingFields, remainingFields[0]) : remainingFields;
   });
 }
 
@@ -84,16 +90,16 @@ export function haveSameConditionKind(
   return METHODS[first.methodId].isSpray === METHODS[second.methodId].isSpray;
 }
 
-/** Where the tier allows one field, including a field replaces the previous one. */
+/** Where the tier allows one field, that field can be replaced but not removed. */
 export function setMorningField(
   stores: Stores,
   fieldId: string,
   inMorning: boolean,
 ): Promise<void> {
   const isExclusive = getTierLimits(stores.settings.getState()).maxMorningFields === 1;
-  return stores.fields.updateState((fields) =>
-    isExclusive
-      ? fields.map((field) => ({ ...field, inMorning: field.id === fieldId }))
-      : updateRecord(fields, fieldId, { inMorning }),
-  );
+  return stores.fields.updateState((fields) => {
+    if (!isExclusive) return updateRecord(fields, fieldId, { inMorning });
+    if (!inMorning) return fields;
+    return fields.map((field) => ({ ...field, inMorning: field.id === fieldId }));
+  });
 }

@@ -5,11 +5,17 @@ import type { Services } from '../core/services';
 
 /** The only code that changes the tier, and only to what the store reports. */
 export function createSubscription(stores: Stores, { billing, clock }: Services) {
-  let purchaseCount = 0;
+  let lastSequenceNumber = 0;
+  let appliedSequenceNumber = 0;
+  const createSequenceNumber = () => (lastSequenceNumber += 1);
 
-  /** The tier applies even when it cannot be saved. */
-  async function applyStatus(status: SubscriptionStatus): Promise<void> {
-    if (status === 'unknown') return;
+  /** Ignores a `status` older than the applied one. The tier applies even when it cannot be saved. */
+  async function applyStatus(
+    status: SubscriptionStatus,
+    sequenceNumber = createSequenceNumber(),
+  ): Promise<void> {
+    if (status === 'unknown' || sequenceNumber < appliedSequenceNumber) return;
+    appliedSequenceNumber = sequenceNumber;
     await updateSettings(stores, { isPro: status === 'pro', proCheckedAt: clock.getTime() }).catch(
       () => reportStorageFailure(stores),
     );
@@ -17,17 +23,13 @@ export function createSubscription(stores: Stores, { billing, clock }: Services)
 
   return {
     async checkStatus(): Promise<void> {
-      const initialPurchaseCount = purchaseCount;
-      const status = await billing.getStatus();
-      // An answer requested before a purchase completed must not undo that purchase.
-      if (purchaseCount === initialPurchaseCount) await applyStatus(status);
+      // Numbered at the request, so that a slow answer cannot undo a later purchase or restore.
+      const sequenceNumber = createSequenceNumber();
+      await applyStatus(await billing.getStatus(), sequenceNumber);
     },
     async buySubscription(): Promise<PurchaseOutcome> {
       const outcome = await billing.buySubscription();
-      if (outcome === 'purchased') {
-        purchaseCount += 1;
-        await applyStatus('pro');
-      }
+      if (outcome === 'purchased') await applyStatus('pro');
       return outcome;
     },
     async restorePurchases(): Promise<SubscriptionStatus> {
