@@ -17,6 +17,8 @@ type Cell = [header: string, text: string | null | undefined];
 
 /** Excel reads a CSV as UTF-8 only when it starts with this. */
 const BYTE_ORDER_MARK = '\uFEFF';
+/** Enough for the smallest amount, 0.01 mm, to stay above zero in inches. */
+const RAIN_DECIMAL_COUNT = 4;
 
 /** Papa's own option would also escape negative numbers, which are strings with a decimal comma. */
 function escapeFormula(text: string | null | undefined): string | undefined {
@@ -34,7 +36,8 @@ function createNumberCell(
   quantity: Quantity,
   value: number | null | undefined,
 ): Cell {
-  const text = typeof value === 'number' ? i18n.formatNumber(quantity, value) : null;
+  const decimalCount = quantity === 'rain' ? RAIN_DECIMAL_COUNT : undefined;
+  const text = typeof value === 'number' ? i18n.formatNumber(quantity, value, decimalCount) : null;
   return [`${i18n.t(key)} (${i18n.getUnit(quantity)})`, text];
 }
 
@@ -47,7 +50,7 @@ function listEntryCells(record: LogRecord, { t, formatProfile, formatWindow }: I
     [t('editor.method'), t(`methods.${record.methodId}.name`)],
     [t('profile.title'), escapeFormula(snapshot && formatProfile(snapshot.profile))],
     [t('csv.windows'), record.windows.map((window) => formatWindow(window, zone)).join(' | ')],
-    [t('csv.timeZone'), zone.name],
+    [t('csv.timeZone'), escapeFormula(zone.name)],
     [t('csv.sharedAt'), formatTimestamp(record.sharedAt, zone)],
     [t('csv.fetchedAt'), snapshot && formatTimestamp(snapshot.fetchedAt, zone)],
     [t('report.note'), escapeFormula(record.note)],
@@ -127,7 +130,9 @@ function listForecastCells(
 
 /** One row per entry, oldest first. Languages with a decimal comma separate cells with ";". */
 export async function formatLogAsCsv(records: readonly LogRecord[], i18n: I18n): Promise<string> {
-  const sortedRecords = [...records].sort((first, second) => first.localDay - second.localDay);
+  const sortedRecords = [...records].sort(
+    (first, second) => first.localDay - second.localDay || first.sharedAt - second.sharedAt,
+  );
   const rows = await mapInTimeSlices(sortedRecords, (record) =>
     Object.fromEntries(
       [listEntryCells, listApplicationCells, listForecastCells].flatMap((listCells) =>
@@ -135,5 +140,7 @@ export async function formatLogAsCsv(records: readonly LogRecord[], i18n: I18n):
       ),
     ),
   );
-  return BYTE_ORDER_MARK + Papa.unparse(rows, { delimiter: i18n.lang === 'en' ? ',' : ';' });
+  const delimiter = i18n.lang === 'en' ? ',' : ';';
+  // Quotes keep a cell whole in a spreadsheet that splits at both delimiters.
+  return BYTE_ORDER_MARK + Papa.unparse(rows, { delimiter, quotes: true });
 }
