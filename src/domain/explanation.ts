@@ -2,7 +2,7 @@ import type { EvaluatedHour } from './evaluatedForecast';
 import { METHODS } from './methods';
 import type { Rules } from './rules';
 import { isThresholdBreached, listThresholds, type Threshold } from './thresholds';
-import type { Breach, Metric, Reason, VerdictColor } from './verdict';
+import type { Breach, Reason, VerdictColor } from './verdict';
 
 /** A scale for one metric. Sizes and the position are fractions of its length. */
 export interface Gauge {
@@ -46,29 +46,33 @@ export function createGauge({ metric }: Threshold, value: number, rules: Rules):
   return { bands, position: (value - min) / (max - min) };
 }
 
-/** Each reason that `rules` can give, with the main input of its check. */
-function listCheckedReasons(rules: Rules): { reason: Reason; metric: Metric }[] {
+/** Each reason that `rules` can give, once per input, and whether the hour lacks that input. */
+function listCheckInputs({ hour, verdict }: EvaluatedHour, rules: Rules) {
   const { isSpray } = METHODS[rules.methodId];
   const { sensitiveDirections, rainfastHours } = rules.conditions;
-  const checks: { reason: Reason; metric: Metric }[] = listThresholds(rules).filter(
-    ({ reason }, index, thresholds) => thresholds[index - 1]?.reason !== reason,
-  );
-  if (isSpray && sensitiveDirections?.length)
-    checks.push({ reason: 'wind_direction', metric: 'dirDeg' });
-  if (isSpray && rainfastHours) checks.push({ reason: 'rain_after', metric: 'rainMm' });
-  return checks;
+  const inputs = listThresholds(rules)
+    // The rain check needs only the amount.
+    .filter(({ metric }) => metric !== 'rainProb')
+    .map(({ reason, metric }) => ({ reason, isMissing: hour[metric] === null }));
+  if (isSpray && sensitiveDirections?.length) {
+    inputs.push({ reason: 'wind_direction', isMissing: hour.dirDeg === null });
+  }
+  if (isSpray && rainfastHours) {
+    const isMissing = verdict.breaches.some(
+      ({ value, hoursAhead }) => value === null && hoursAhead,
+    );
+    inputs.push({ reason: 'rain_after', isMissing });
+  }
+  return inputs;
 }
 
-/** The reasons that were checked with their input present, and were not breached. */
-export function listPassedReasons({ hour, verdict }: EvaluatedHour, rules: Rules): Reason[] {
-  if (verdict.color === 'grey') return [];
-  const lacksLaterRain = verdict.breaches.some(
-    ({ value, hoursAhead }) => value === null && hoursAhead,
-  );
-  return listCheckedReasons(rules)
-    .filter(({ reason, metric }) =>
-      reason === 'rain_after' ? !lacksLaterRain : hour[metric] !== null,
-    )
-    .map(({ reason }) => reason)
-    .filter((reason) => !verdict.breaches.some((breach) => breach.reason === reason));
+/** The reasons that were checked with all of their inputs present, and were not breached. */
+export function listPassedReasons(evaluatedHour: EvaluatedHour, rules: Rules): Reason[] {
+  const { color, breaches } = evaluatedHour.verdict;
+  if (color === 'grey') return [];
+  const inputs = listCheckInputs(evaluatedHour, rules);
+  const failures = [...breaches, ...inputs.filter(({ isMissing }) => isMissing)];
+  const reasons = new Set(inputs.map(({ reason }) => reason));
+  for (const { reason } of failures) reasons.delete(reason);
+  return [...reasons];
 }

@@ -12,6 +12,14 @@ interface GeometryDraft {
   isPinFixed: boolean;
 }
 
+/** A corner tapped twice makes an edge of length 0, which would count as a self-intersection. */
+function removeRepeatedVertices(vertices: readonly Vertex[]): Vertex[] {
+  return vertices.filter(([lat, lon], index) => {
+    const nextVertex = vertices[(index + 1) % vertices.length];
+    return lat !== nextVertex?.[0] || lon !== nextVertex[1];
+  });
+}
+
 /** Turns what the user drew into a geometry whose forecast point lies inside its polygon. */
 export function resolveGeometry({
   pin,
@@ -23,11 +31,12 @@ export function resolveGeometry({
       ? { geometry: { lat: pin.lat, lon: pin.lon, polygon: null } }
       : { error: 'no_location' };
   }
-  if (vertices.length < 3) return { error: 'too_few_vertices' };
-  if (isSelfIntersecting(vertices)) return { error: 'self_intersecting' };
+  const polygon = removeRepeatedVertices(vertices);
+  if (polygon.length < 3) return { error: 'too_few_vertices' };
+  if (isSelfIntersecting(polygon)) return { error: 'self_intersecting' };
 
-  const isPinInside = pin !== null && isInsidePolygon(pin, vertices);
+  const isPinInside = pin !== null && isInsidePolygon(pin, polygon);
   if (isPinFixed && !isPinInside) return { error: 'pin_outside' };
-  const { lat, lon } = isPinInside ? pin : findInteriorPoint(vertices);
-  return { geometry: { lat, lon, polygon: vertices } };
+  const { lat, lon } = isPinInside ? pin : findInteriorPoint(polygon);
+  return { geometry: { lat, lon, polygon } };
 }
