@@ -18,11 +18,12 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 /** A wind vector sum shorter than this is floating-point noise and has no direction. */
 const MIN_VECTOR_LENGTH_KMH = 1e-6;
 
+// Indexed loops: without a JIT, `for...of` allocates an iterator in each of these many calls.
 function computeMean(columns: readonly Column[], hourIndex: number): number | null {
   let sum = 0;
   let valueCount = 0;
-  for (const column of columns) {
-    const value = column[hourIndex];
+  for (let modelIndex = 0; modelIndex < columns.length; modelIndex += 1) {
+    const value = columns[modelIndex]?.[hourIndex];
     if (typeof value === 'number') {
       sum += value;
       valueCount += 1;
@@ -33,8 +34,8 @@ function computeMean(columns: readonly Column[], hourIndex: number): number | nu
 
 function computeMaximum(columns: readonly Column[], hourIndex: number): number | null {
   let maximum: number | null = null;
-  for (const column of columns) {
-    const value = column[hourIndex];
+  for (let modelIndex = 0; modelIndex < columns.length; modelIndex += 1) {
+    const value = columns[modelIndex]?.[hourIndex];
     if (typeof value === 'number' && (maximum === null || value > maximum)) maximum = value;
   }
   return maximum;

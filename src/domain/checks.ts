@@ -4,7 +4,7 @@ import { METHODS } from './methods';
 import { roundToDecimals } from './rounding';
 import type { Rules } from './rules';
 import { isThresholdBreached, listThresholds, type Threshold } from './thresholds';
-import type { Breach, Metric } from './verdict';
+import type { Breach, Metric, Reason } from './verdict';
 
 /** Appends to `breaches` what `hour`, at `hourIndex` in its forecast, breaches. */
 export type Check = (breaches: Breach[], hour: ForecastHour, hourIndex: number) => void;
@@ -26,17 +26,48 @@ function createMissingBreach(metric: Metric): Breach {
   return { reason: 'data_missing', color: 'amber', metric, value: null, limit: null };
 }
 
+/** Adjacent thresholds of one metric. No value strictly between the two bounds breaches them. */
+interface ThresholdGroup {
+  metric: Metric;
+  thresholds: Threshold[];
+  lowerBound: number;
+  upperBound: number;
+}
+
+function groupThresholds(thresholds: readonly Threshold[]): ThresholdGroup[] {
+  const groups: ThresholdGroup[] = [];
+  for (const threshold of thresholds) {
+    const { metric, comparison, limit } = threshold;
+    let group = groups.at(-1);
+    if (group?.metric !== metric) {
+      group = { metric, thresholds: [], lowerBound: -Infinity, upperBound: Infinity };
+      groups.push(group);
+    }
+    group.thresholds.push(threshold);
+    if (comparison.startsWith('<')) group.lowerBound = Math.max(group.lowerBound, limit);
+    else group.upperBound = Math.min(group.upperBound, limit);
+  }
+  return groups;
+}
+
+function appendBreaches(breaches: Breach[], { thresholds }: ThresholdGroup, value: number): void {
+  let previousReason: Reason | undefined;
+  for (const threshold of thresholds) {
+    // A breached red threshold supersedes the amber one that follows it.
+    if (threshold.reason === previousReason || !isThresholdBreached(threshold, value)) continue;
+    const { reason, color, metric, limit } = threshold;
+    breaches.push({ reason, color, metric, value, limit });
+    previousReason = reason;
+  }
+}
+
 function createThresholdCheck(thresholds: readonly Threshold[]): Check {
+  const groups = groupThresholds(thresholds);
   return (breaches, hour) => {
-    let previous: Threshold | undefined;
-    for (const threshold of thresholds) {
-      const value = hour[threshold.metric];
-      if (value === null || !isThresholdBreached(threshold, value)) continue;
-      const { reason, color, metric, limit } = threshold;
-      // A breached red threshold supersedes the amber one that follows it.
-      if (previous?.reason === reason && previous.metric === metric) continue;
-      breaches.push({ reason, color, metric, value, limit });
-      previous = threshold;
+    for (const group of groups) {
+      const value = hour[group.metric];
+      if (value === null || (value < group.upperBound && value > group.lowerBound)) continue;
+      appendBreaches(breaches, group, value);
     }
   };
 }

@@ -63,5 +63,7 @@ export async function planAlerts(
   const planId = services.system.createId();
   const fieldPlans = new Map(planEntries);
   const nextState = applyAlertPlan(state, { fieldPlans, morningNotices, planId, now });
-  return replaceEqualDeep(previousState, nextState);
+  // A new event shifts the history, which replaceEqualDeep would then copy in full.
+  const hasNewEvent = nextState.history[0]?.id !== previousState.history[0]?.id;
+  return hasNewEvent ? nextState : replaceEqualDeep(previousState, nextState);
 }

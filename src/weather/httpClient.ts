@@ -19,7 +19,11 @@ type QueryParams = Record<string, string | number | undefined>;
 
 interface HttpClient {
   /** One GET attempt. Every failure, one thrown by `parseBody` included, is a ProviderError. */
-  fetchResource<T>(path: string, parseBody: (text: string) => T, params?: QueryParams): Promise<T>;
+  fetchResource<T>(
+    path: string,
+    parseBody: (text: string) => T | Promise<T>,
+    params?: QueryParams,
+  ): Promise<T>;
 }
 
 const DEFAULT_TIMEOUT_MS = 15 * SECOND_MS;
@@ -69,7 +73,7 @@ export function createHttpClient({
         // On iOS `timeout` limits only idle time, so the signal bounds the whole request.
         const signal = AbortSignal.timeout(timeoutMs);
         const response = await client.get<string>(path, { params, signal });
-        return parseBody(response.data);
+        return await parseBody(response.data);
       } catch (error) {
         throw createProviderError(path, error);
       }

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { mapInTimeSlices } from '../core/tasks';
+import type { Coordinates } from '../domain/coordinates';
 import {
   MODEL_IDS,
   WEATHER_VARIABLES,
@@ -106,7 +108,8 @@ function readColumn(
   return coversPrecedingHour ? column.slice(1) : column.slice(0, -1);
 }
 
-function convertLocation(location: ApiLocation): PointForecast {
+function convertLocation(data: unknown): PointForecast {
+  const location = locationSchema.parse(data);
   const { startTime, hourCount } = readTimeAxis(location);
   const models = MODEL_IDS.map((modelId) => {
     const columns = WEATHER_VARIABLES.map((variable) => [
@@ -125,17 +128,38 @@ function convertLocation(location: ApiLocation): PointForecast {
   };
 }
 
+function parseLocations(text: string): unknown[] {
+  const body: unknown = JSON.parse(text);
+  const errorBody = errorBodySchema.safeParse(body);
+  if (errorBody.success) throw new Error(`body is an error response: ${errorBody.data.reason}`);
+  return Array.isArray(body) ? body : [body];
+}
+
 /**
  * Parses a /v1/forecast body into one forecast per location, at the response's coordinates.
  * A missing key becomes a null column; anything else that is unexpected throws.
  */
 export function parseForecastResponse(text: string): PointForecast[] {
-  const body: unknown = JSON.parse(text);
-  const errorBody = errorBodySchema.safeParse(body);
-  if (errorBody.success) throw new Error(`body is an error response: ${errorBody.data.reason}`);
+  return parseLocations(text).map(convertLocation);
+}
 
-  const locations: unknown[] = Array.isArray(body) ? body : [body];
-  return locations.map((location) => convertLocation(locationSchema.parse(location)));
+/**
+ * Parses the response to a request for `points`, in time slices. A response carries its grid
+ * cell's coordinates, so only the order ties it to `points`.
+ */
+export async function parseForecastsForPoints(
+  text: string,
+  points: readonly Coordinates[],
+): Promise<PointForecast[]> {
+  const locations = parseLocations(text);
+  if (locations.length !== points.length) {
+    throw new Error(`response has ${locations.length} locations, expected ${points.length}`);
+  }
+  return mapInTimeSlices(points, ({ lat, lon }, index) => ({
+    ...convertLocation(locations[index]),
+    lat,
+    lon,
+  }));
 }
 
 /** Parses the meta.json of `modelId`. */

@@ -2,12 +2,12 @@ import { createHttpClient, type ConnectionOptions } from './httpClient';
 import {
   API_MODELS,
   API_VARIABLES,
-  parseForecastResponse,
+  parseForecastsForPoints,
   parseModelRunResponse,
 } from './openMeteoResponse';
 import type { ForecastSource } from '../core/weatherSources';
 import { roundCoordinates, type Coordinates } from '../domain/coordinates';
-import { MODEL_IDS, WEATHER_VARIABLES, type ModelId, type PointForecast } from '../domain/forecast';
+import { MODEL_IDS, WEATHER_VARIABLES, type ModelId } from '../domain/forecast';
 import type { ModelRun } from '../domain/modelSchedule';
 
 interface OpenMeteoOptions extends ConnectionOptions {
@@ -36,16 +36,6 @@ function buildForecastParams(points: readonly Coordinates[], dayCount: number) {
     timezone: 'auto',
     forecast_days: dayCount,
   };
-}
-
-/** A response carries its grid cell's coordinates, so only the order ties it to `points`. */
-function parseForecastsForPoints(text: string, points: readonly Coordinates[]): PointForecast[] {
-  const forecasts = parseForecastResponse(text);
-  if (forecasts.length !== points.length) {
-    throw new Error(`response has ${forecasts.length} locations, expected ${points.length}`);
-  }
-  const coordinates = points.map(({ lat, lon }) => ({ lat, lon }));
-  return forecasts.map((forecast, index) => ({ ...forecast, ...coordinates[index] }));
 }
 
 export function createOpenMeteoSource({
