@@ -14,6 +14,11 @@ interface LocationState {
   mapTarget: Coordinates | null;
 }
 
+function findTextError(text: string): LocationState['textError'] {
+  const result = parseLocationText(text);
+  return 'error' in result && result.error !== 'empty' ? result.error : null;
+}
+
 /** One location that is set by the GPS, by a tap on the map, or by typed or pasted text. */
 export function useLocationInput(initialPin: Coordinates | null) {
   const [state, setState] = useState<LocationState>({
@@ -35,10 +40,8 @@ export function useLocationInput(initialPin: Coordinates | null) {
 
   /** Shows why the text is not a location. Returns whether it is one, or is blank. */
   function validateText(): boolean {
-    const result = parseLocationText(state.text);
-    const textError = 'error' in result && result.error !== 'empty' ? result.error : null;
-    setState((previous) => ({ ...previous, textError }));
-    return textError === null;
+    setState((previous) => ({ ...previous, textError: findTextError(previous.text) }));
+    return findTextError(state.text) === null;
   }
 
   const locate = useLocate({ onFound: (pin) => placePin(pin, pin) });

@@ -45,6 +45,12 @@ export function createDateFormatters(lang: Language, t: Translate) {
     formatWindow: (range: TimeRange, zone: TimeZone) => formatWindowRange(range, zone, clock),
     formatShortWindow: (range: TimeRange, zone: TimeZone) =>
       formatShortWindowRange(range, zone, clock),
+    /** The short label for use under `localDay`, with the weekday of a window that began earlier. */
+    formatWindowOfDay(range: TimeRange, zone: TimeZone, localDay: number): string {
+      const startDay = getLocalDay(range.start, zone);
+      const prefix = startDay === localDay ? '' : `${formatDate(startDay, 'ddd')} `;
+      return prefix + formatShortWindowRange(range, zone, clock);
+    },
     formatWeekday: (localDay: number) => formatDate(localDay, 'ddd'),
     formatLongDate: (localDay: number) => formatDate(localDay, t('time.longDatePattern')),
 

@@ -1,12 +1,13 @@
 import type { MessageKey, Translate } from './translate';
 import { joinParts, type ValueFormatters } from './valueFormat';
 import { findNearestCompassPoint } from '../domain/compass';
+import type { EvaluatedHour } from '../domain/evaluatedForecast';
 import type { ForecastHour } from '../domain/forecast';
 import type { Method } from '../domain/methods';
 import type { ModelAgreement } from '../domain/modelAgreement';
 import type { ProfileLabel } from '../domain/report';
 import type { Comparison, Threshold } from '../domain/thresholds';
-import type { Breach, Reason } from '../domain/verdict';
+import type { Breach, Metric, Reason } from '../domain/verdict';
 
 const COMPARISON_KEYS: Record<Comparison, MessageKey> = {
   '<': 'thresholds.below',
@@ -22,8 +23,9 @@ export function createVerdictFormatters(
   const formatBearing = (bearingDeg: number) =>
     t(`compass.short.${findNearestCompassPoint(bearingDeg)}`);
 
-  function formatMeasurement({ metric, value, limit }: Breach): string {
+  function formatMeasurement({ reason, metric, value, limit }: Breach): string {
     if (value === null || limit === null) return t(`metrics.${metric}.name`);
+    if (reason === 'wind_direction' && metric === 'wind10') return t('reasons.wind_low.short');
     const valueText = metric === 'dirDeg' ? formatBearing(limit) : formatMetric(metric, value);
     return t(`metrics.${metric}.value`, { value: valueText });
   }
@@ -34,13 +36,30 @@ export function createVerdictFormatters(
     return breach.hoursAhead ? t('verdict.hoursAhead', { value, hours: breach.hoursAhead }) : value;
   }
 
+  function formatBreach(breach: Breach): string {
+    const label = t(`reasons.${breach.reason}.title`);
+    return t('common.labelled', { label, text: formatBreachValue(breach) });
+  }
+
   return {
     formatBreachValue,
-    formatBreach: (breach: Breach) =>
-      t('common.labelled', {
-        label: t(`reasons.${breach.reason}.title`),
-        text: formatBreachValue(breach),
-      }),
+    formatBreach,
+
+    /** A table row as a screen reader says it. */
+    formatSpokenHour(
+      { hour, verdict }: EvaluatedHour,
+      hourText: string,
+      metrics: readonly Metric[],
+    ): string {
+      return [
+        hourText,
+        t(`verdict.${verdict.color}`),
+        ...verdict.breaches.map(formatBreach),
+        ...metrics.map(
+          (metric) => `${t(`metrics.${metric}.label`)} ${formatCellWithUnit(metric, hour[metric])}`,
+        ),
+      ].join(', ');
+    },
     formatReasons: (reasons: readonly Reason[]) =>
       reasons.map((reason) => t(`reasons.${reason}.short`)).join(', '),
     formatProfile: (profile: ProfileLabel) =>

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { TabNavigator } from './TabNavigator';
+import { SheetHost } from '../components/ui/SheetHost';
 import type { RootStackParamList } from '../core/routes';
 import { useRuntime } from '../hooks/useRuntime';
 import { useSetting } from '../hooks/useStores';
@@ -45,13 +45,17 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {isOnboarded ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
               <Stack.Screen name="FieldEditor" component={FieldEditorScreen} />
-              <Stack.Screen name="FieldLocation" component={FieldLocationScreen} />
+              <Stack.Screen
+                name="FieldLocation"
+                component={FieldLocationScreen}
+                options={{ fullScreenGestureEnabled: false }}
+              />
               <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
               <Stack.Screen name="CustomProfile" component={CustomProfileScreen} />
               <Stack.Screen name="BoundaryImport" component={BoundaryImportScreen} />
@@ -79,7 +83,7 @@ export function RootNavigator() {
             navigationKey={String(isOnboarded)}
           />
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

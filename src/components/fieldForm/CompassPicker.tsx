@@ -54,7 +54,7 @@ export function CompassPicker() {
                   { left: RING_RADIUS + x, top: RING_RADIUS + y },
                 ]}
               >
-                <Text variant="label" color={isChecked ? 'onAccent' : 'text'} isFitted>
+                <Text variant="label" color={isChecked ? 'onAccent' : 'text'} isSingleLine>
                   {t(`compass.short.${point}`)}
                 </Text>
               </Touchable>

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { listColors, type EvaluatedForecast } from '../../domain/evaluatedForecast';
 import type { Field } from '../../domain/field';
+import { getLocalDay } from '../../domain/localTime';
 import type { DayPlan } from '../../domain/planner';
 import type { TimeRange } from '../../domain/time';
 import type { VerdictColor } from '../../domain/verdict';
 import { useZoneSuffix } from '../../hooks/useZoneSuffix';
-import type { I18n } from '../../i18n/createI18n';
 import { useI18n } from '../../i18n/I18nContext';
+import type { Translate } from '../../i18n/translate';
 import { joinParts } from '../../i18n/valueFormat';
 import { useTheme } from '../../theme/ThemeContext';
 import { SPACING, VERDICT_TOKENS } from '../../theme/tokens';
@@ -34,10 +35,9 @@ interface PlannerRowProps extends PlannerEntry {
 
 function describePlan(
   plan: DayPlan,
-  { zone }: EvaluatedForecast,
-  { t, formatShortWindow }: I18n,
+  window: string,
+  t: Translate,
 ): { text: string; color: VerdictColor } {
-  const window = formatShortWindow(plan.window, zone);
   if (plan.fitsJob === null) return { text: window, color: 'green' };
   if (plan.fitsJob) return { text: t('planner.fits', { window }), color: 'green' };
   return { text: t('planner.tooShort', { window }), color: 'amber' };
@@ -52,8 +52,7 @@ export const PlannerRow = memo(function PlannerRow({
   isLast,
   onPress,
 }: PlannerRowProps) {
-  const i18n = useI18n();
-  const { t } = i18n;
+  const { t, formatWindowOfDay } = useI18n();
   const { surface } = useTheme().colors;
   const zoneSuffix = useZoneSuffix(forecast?.zone);
   const { jobHours } = field.conditions;
@@ -61,14 +60,19 @@ export const PlannerRow = memo(function PlannerRow({
   const emptyText = t(
     colors.every((color) => color === 'grey') ? 'verdict.noData' : 'verdict.noWindow',
   );
-  const description = plan && forecast && describePlan(plan, forecast, i18n);
+  const midday = (dayRange.start + dayRange.end) / 2;
+  const description =
+    plan &&
+    forecast &&
+    describePlan(
+      plan,
+      formatWindowOfDay(plan.window, forecast.zone, getLocalDay(midday, forecast.zone)),
+      t,
+    );
 
   return (
     <CardSegment isLast={isLast}>
-      <Touchable
-        onPress={() => onPress(field.id, (dayRange.start + dayRange.end) / 2)}
-        style={styles.row}
-      >
+      <Touchable onPress={() => onPress(field.id, midday)} style={styles.row}>
         <View style={[layout.spreadRow, layout.wrap]}>
           <Text variant="bodyStrong" style={layout.shrink}>
             {field.name}

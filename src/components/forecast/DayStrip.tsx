@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { HourStrip } from './HourStrip';
@@ -20,7 +20,8 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
-const CARD_WIDTH = 106;
+const MIN_CARD_WIDTH = 98;
+const STRIP_WIDTH = 78;
 
 interface DayStripProps {
   forecast: EvaluatedForecast;
@@ -32,6 +33,8 @@ interface DayStripProps {
 interface DayCardProps extends Omit<DayStripProps, 'selectedDay'> {
   localDay: number;
   isSelected: boolean;
+  /** Asks the strip to scroll to the selected card, which is at `cardX`. */
+  onReveal(cardX: number): void;
 }
 
 const DayCard = memo(function DayCard({
@@ -40,32 +43,42 @@ const DayCard = memo(function DayCard({
   localDay,
   isSelected,
   onSelect,
+  onReveal,
 }: DayCardProps) {
   const styles = useStyles();
-  const { t, formatDayName, formatShortWindow } = useI18n();
+  const { t, formatDayName, formatWindowOfDay } = useI18n();
   const bestWindow = findBestWindowOfDay(forecast, localDay, useCurrentTime());
   const colors = listColors(forecast, getDayRange(localDay, forecast.zone));
   const emptyKey = colors.every((color) => color === 'grey')
     ? 'verdict.noData'
     : 'verdict.noWindow';
+  const [cardX, setCardX] = useState(0);
+
+  useEffect(() => {
+    if (isSelected) onReveal(cardX);
+  }, [isSelected, cardX, onReveal]);
+
   return (
     <SelectableCard
+      onLayout={({ nativeEvent }) => setCardX(nativeEvent.layout.x)}
       role="tab"
       aria-selected={isSelected}
       isSelected={isSelected}
       onPress={() => onSelect(localDay)}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <Text variant="label" isFitted>
+      <Text variant="label" isSingleLine>
         {capitalizeText(formatDayName(localDay, today))}
       </Text>
-      <HourStrip colors={colors} height={15} nominalWidth={CARD_WIDTH} />
+      <View style={styles.hours}>
+        <HourStrip colors={colors} height={15} nominalWidth={STRIP_WIDTH} />
+      </View>
       <Text
         variant="small"
         color={bestWindow ? 'greenText' : 'textSubtle'}
         maxFontSizeMultiplier={1.3}
       >
-        {bestWindow ? formatShortWindow(bestWindow, forecast.zone) : t(emptyKey)}
+        {bestWindow ? formatWindowOfDay(bestWindow, forecast.zone, localDay) : t(emptyKey)}
       </Text>
     </SelectableCard>
   );
@@ -85,11 +98,11 @@ export function DayStrip({ selectedDay, ...cardProps }: DayStripProps) {
     navigation.navigate('Paywall', { feature: 'forecastDays' });
   }
 
-  useEffect(() => {
-    scrollRef.current?.scrollTo({
-      x: Math.max(0, selectedDay - today - 1) * (CARD_WIDTH + SPACING.sm),
-    });
-  }, [selectedDay, today]);
+  const revealCard = useCallback(
+    (cardX: number) =>
+      scrollRef.current?.scrollTo({ x: Math.max(0, cardX - 1.5 * MIN_CARD_WIDTH) }),
+    [],
+  );
 
   return (
     <ScrollView
@@ -105,11 +118,12 @@ export function DayStrip({ selectedDay, ...cardProps }: DayStripProps) {
           {...cardProps}
           localDay={localDay}
           isSelected={localDay === selectedDay}
+          onReveal={revealCard}
         />
       ))}
       {forecastDays < TIER_LIMITS.pro.forecastDays && (
         <SelectableCard isSelected={false} onPress={requestLockedDay} style={styles.card}>
-          <Text variant="label" isFitted>
+          <Text variant="label" isSingleLine>
             {capitalizeText(formatDayName(today + forecastDays, today))}
           </Text>
           <View style={[layout.inlineRow, layout.fill]}>
@@ -133,11 +147,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingBottom: SPACING.sm,
   },
   card: {
-    width: CARD_WIDTH,
+    minWidth: MIN_CARD_WIDTH,
     gap: SPACING.xs,
     padding: SPACING.sm,
     borderRadius: RADIUS.md,
     boxShadow: [],
   },
+  hours: { width: STRIP_WIDTH },
   selected: { backgroundColor: colors.accentSurface },
 }));

@@ -17,7 +17,7 @@ export function HourAxis({ range, zone }: { range: TimeRange; zone: TimeZone }) 
       {TICK_FRACTIONS.map((fraction) => {
         const time = range.start + Math.round(fraction * hourCount) * HOUR_MS;
         return (
-          <Text key={fraction} variant="small" color="textSubtle" isFitted>
+          <Text key={fraction} variant="small" color="textSubtle" isSingleLine>
             {formatHour(getLocalTime(time, zone).localMinute)}
           </Text>
         );

@@ -63,7 +63,7 @@ export const HourStrip = memo(function HourStrip({
       .join('');
 
   return (
-    <View accessible role="img" aria-label={formatHourSummary(colors, t)}>
+    <View role="img" aria-label={formatHourSummary(colors, t)}>
       <Svg
         width="100%"
         height={height}

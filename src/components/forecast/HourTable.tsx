@@ -4,15 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import type { HourColumn } from './hourColumns';
 import { WindArrow } from './WindArrow';
 import type { EvaluatedHour } from '../../domain/evaluatedForecast';
-import { findBreachColor } from '../../domain/verdict';
+import { findBreachColor, listReasons } from '../../domain/verdict';
 import { useI18n } from '../../i18n/I18nContext';
 import { METRIC_QUANTITIES } from '../../i18n/units';
+import { capitalizeText } from '../../i18n/valueFormat';
 import { useTheme } from '../../theme/ThemeContext';
 import { SPACING, VERDICT_TOKENS } from '../../theme/tokens';
 import { CardSegment } from '../ui/CardSegment';
+import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { VerdictBadge } from '../ui/VerdictBadge';
+
+const HOUR_WIDTH = 80;
+const COMPACT_HOUR_WIDTH = 46;
 
 interface TableProps {
   columns: readonly HourColumn[];
@@ -61,51 +66,66 @@ export const HourRow = memo(function HourRow({
   isLast,
   onPress,
 }: HourRowProps) {
-  const { t, formatHour, formatCell, formatCellWithUnit, formatBreach } = useI18n();
+  const { t, formatHour, formatCell, formatSpokenHour, formatReasons } = useI18n();
   const { colors } = useTheme();
-  const hourText = isCurrent ? t('tabs.Now') : formatHour(hour.localMinute);
-  const spokenLabel = [
-    hourText,
-    t(`verdict.${verdict.color}`),
-    ...verdict.breaches.map(formatBreach),
-    ...columns.map(
-      ({ metric }) => `${t(`metrics.${metric}.label`)} ${formatCellWithUnit(metric, hour[metric])}`,
-    ),
-  ].join(', ');
+  const hourText = isCurrent ? t('map.now') : formatHour(hour.localMinute);
+  const metrics = columns.flatMap(({ metric, relatedMetrics }) => [metric, ...relatedMetrics]);
+  const spokenLabel = formatSpokenHour({ hour, verdict }, hourText, metrics);
 
   return (
     <CardSegment isLast={isLast} inset={isCompact ? SPACING.xs : SPACING.sm}>
-      <Touchable aria-label={spokenLabel} onPress={() => onPress(hour.time)} style={styles.row}>
-        <View style={isCompact ? styles.compactHour : styles.hour}>
-          <VerdictBadge color={verdict.color} size={isCompact ? 18 : 22} />
-          <Text variant={isCompact ? 'small' : 'label'} isFitted>
-            {hourText}
-          </Text>
-        </View>
-        {columns.map(({ metric, relatedMetrics, formatDetail, flex, hasWindArrow }) => {
-          const breachColor = findBreachColor(verdict, [metric, ...relatedMetrics]);
-          const tokens = breachColor ? VERDICT_TOKENS[breachColor] : undefined;
-          return (
-            <View
-              key={metric}
-              style={[styles.cell, { flex, backgroundColor: tokens && colors[tokens.surface] }]}
+      <Touchable aria-label={spokenLabel} onPress={() => onPress(hour.time)}>
+        <View style={styles.row}>
+          <View style={isCompact ? styles.compactHour : styles.hour}>
+            <VerdictBadge color={verdict.color} size={isCompact ? 18 : 22} />
+            <Text
+              variant={isCompact ? 'small' : 'label'}
+              isCentered={isCompact}
+              maxFontSizeMultiplier={1.3}
+              style={layout.shrink}
             >
-              <View style={styles.mainLine}>
-                {hasWindArrow && <WindArrow dirDeg={hour.dirDeg} size={12} color={tokens?.text} />}
-                <Text
-                  variant={isCompact ? 'captionStrong' : 'bodyStrong'}
-                  color={tokens?.text}
-                  isFitted
-                >
-                  {formatCell(metric, hour[metric])}
+              {hourText}
+            </Text>
+          </View>
+          {columns.map(({ metric, relatedMetrics, formatDetail, flex, hasWindArrow }) => {
+            const breachColor = findBreachColor(verdict, [metric, ...relatedMetrics]);
+            const tokens = breachColor ? VERDICT_TOKENS[breachColor] : undefined;
+            return (
+              <View
+                key={metric}
+                style={[
+                  styles.cell,
+                  { flex, backgroundColor: colors[tokens?.surface ?? 'surface'] },
+                ]}
+              >
+                <View style={styles.mainLine}>
+                  {hasWindArrow && (
+                    <WindArrow dirDeg={hour.dirDeg} size={12} color={tokens?.text} />
+                  )}
+                  <Text
+                    variant={isCompact ? 'captionStrong' : 'bodyStrong'}
+                    color={tokens?.text}
+                    isSingleLine
+                  >
+                    {formatCell(metric, hour[metric])}
+                  </Text>
+                </View>
+                <Text variant="small" color={tokens?.text ?? 'textSubtle'} isSingleLine>
+                  {formatDetail(hour, verdict)}
                 </Text>
               </View>
-              <Text variant="small" color={tokens?.text ?? 'textSubtle'} isFitted>
-                {formatDetail(hour, verdict)}
-              </Text>
-            </View>
-          );
-        })}
+            );
+          })}
+        </View>
+        {verdict.breaches.length > 0 && (
+          <Text
+            variant="small"
+            color={VERDICT_TOKENS[verdict.color].text}
+            style={[styles.reasons, { marginLeft: isCompact ? COMPACT_HOUR_WIDTH : HOUR_WIDTH }]}
+          >
+            {capitalizeText(formatReasons(listReasons(verdict.breaches)))}
+          </Text>
+        )}
       </Touchable>
     </CardSegment>
   );
@@ -114,8 +134,20 @@ export const HourRow = memo(function HourRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 1, minHeight: 48, paddingVertical: 3 },
   header: { paddingTop: SPACING.sm },
-  hour: { width: 80, flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: SPACING.xs },
-  compactHour: { width: 42, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  hour: {
+    width: HOUR_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingLeft: SPACING.xs,
+  },
+  compactHour: {
+    width: COMPACT_HOUR_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
   cell: { alignItems: 'center', paddingVertical: 2, borderRadius: 10 },
+  reasons: { paddingLeft: SPACING.xs, paddingBottom: SPACING.xs },
   mainLine: { flexDirection: 'row', alignItems: 'center', gap: 2, maxWidth: '100%' },
 });

@@ -23,10 +23,10 @@ import { Tile } from '../ui/Tile';
 import { Touchable } from '../ui/Touchable';
 
 const LogEntryRow = memo(function LogEntryRow({ entry }: { entry: LogEntry }) {
-  const { t, formatShortWindow, formatDateTime } = useI18n();
+  const { t, formatWindowOfDay, formatDateTime } = useI18n();
   const navigation = useNavigation();
   const windowsText = entry.windows
-    .map((window) => formatShortWindow(window, entry.zone))
+    .map((window) => formatWindowOfDay(window, entry.zone, entry.localDay))
     .join(', ');
   const remarks = joinParts(entry.application.product, entry.note);
   return (

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { PlainMap } from './PlainMap';
 import type { BaseMapProps } from '../../core/baseMap';
@@ -18,11 +20,17 @@ export function BaseMap(props: Omit<BaseMapProps, 'mapType' | 'onReady'>) {
   const [isReady, setIsReady] = useState(false);
   const [hasTimedOut, setHasTimedOut] = useState(false);
 
+  // On Android, a map that is attached again redraws its polygons in their first colors, which
+  // could show an old green. So a hidden map is unmounted.
+  const isMounted = useIsFocused() || Platform.OS !== 'android';
+
   useEffect(() => {
-    if (isReady) return undefined;
+    if (isReady || !isMounted) return undefined;
     const timer = setTimeout(() => setHasTimedOut(true), READY_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isReady]);
+  }, [isReady, isMounted]);
+
+  if (!isMounted) return null;
 
   const MapComponent = TileMap && !hasTimedOut ? TileMap : PlainMap;
   return <MapComponent {...props} mapType={mapType} onReady={() => setIsReady(true)} />;

@@ -14,7 +14,7 @@ export function CoordinateInput({ input }: { input: LocationInput }) {
     <>
       <TextField
         label={t('location.coordinates')}
-        placeholder="-33.89120, -60.57360"
+        placeholder={t('location.placeholder')}
         autoCapitalize="none"
         autoCorrect={false}
         selectTextOnFocus

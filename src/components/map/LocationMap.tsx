@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { BaseMap, MapTypeButton } from './BaseMap';
 import { FILL_ALPHA } from './mapSites';
@@ -69,6 +69,7 @@ export function LocationMap({
   };
 
   function handlePress(point: Coordinates) {
+    Keyboard.dismiss();
     if (onVerticesChange) onVerticesChange([...vertices, [point.lat, point.lon]]);
     else input.placePin(point);
   }

@@ -61,9 +61,15 @@ export function WindChip({ forecast, time }: { forecast: EvaluatedForecast; time
 interface MapButtonsProps {
   mapRef: RefObject<BaseMapHandle | null>;
   sites: readonly MapSite[];
+  /** Screen readers cannot reach the tile map's markers, so a button offers the checkpoints as actions. */
+  onSelectSite(siteId: string): void;
 }
 
-export const MapButtons = memo(function MapButtons({ mapRef, sites }: MapButtonsProps) {
+export const MapButtons = memo(function MapButtons({
+  mapRef,
+  sites,
+  onSelectSite,
+}: MapButtonsProps) {
   const { t } = useI18n();
   const showToast = useToast();
   const { locateDevice, isLocating } = useLocate({
@@ -76,6 +82,10 @@ export const MapButtons = memo(function MapButtons({ mapRef, sites }: MapButtons
       <IconButton
         icon="scan-outline"
         label={t('map.fitAll')}
+        accessibilityActions={sites
+          .filter(({ kind }) => kind === 'checkpoint')
+          .map(({ id, name }) => ({ name: id, label: name }))}
+        onAccessibilityAction={({ nativeEvent }) => onSelectSite(nativeEvent.actionName)}
         onPress={() => mapRef.current?.showRegion(getRegionAround(sites))}
       />
       <IconButton

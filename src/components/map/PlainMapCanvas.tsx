@@ -26,8 +26,8 @@ interface PlainMapCanvasProps extends Pick<
   Background?: ComponentType<MapBackgroundProps>;
 }
 
-/** The canvas is this many times the map's size, so that a drag does not uncover its edge. */
-const OVERSCAN_FACTOR = 2;
+/** The canvas is this many times the map's size, so that a short drag does not uncover its edge. */
+const OVERSCAN_FACTOR = 1.4;
 const GRID_SPACING = 72;
 
 const GridBackground = memo(function GridBackground({

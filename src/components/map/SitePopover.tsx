@@ -101,7 +101,7 @@ function SiteWeather({ site, time }: Omit<SitePopoverProps, 'onClose'>) {
 export function SitePopover({ site, time, onClose }: SitePopoverProps) {
   const { t } = useI18n();
   return (
-    <Card role="dialog" aria-label={site.name} style={styles.card}>
+    <Card testID="map-popover" role="dialog" aria-label={site.name} style={styles.card}>
       <View style={layout.spreadRow}>
         <Text variant="captionStrong" color="textSubtle" numberOfLines={1} style={layout.shrink}>
           {site.name}

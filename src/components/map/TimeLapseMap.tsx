@@ -53,7 +53,8 @@ export function TimeLapseMap({
 }: TimeLapseMapProps) {
   const { t } = useI18n();
   const { colors } = useTheme();
-  const top = useSafeAreaInsets().top + SPACING.sm;
+  const statusBarHeight = useSafeAreaInsets().top;
+  const top = statusBarHeight + SPACING.sm;
   const deviceZone = useStatus('deviceZone');
   const timeLapse = useTimeLapse(useTierLimits().mapHours);
   const addCheckpoint = useAddCheckpoint();
@@ -102,6 +103,12 @@ export function TimeLapseMap({
         onLongPress={addCheckpoint}
         onMarkerPress={setSelection}
       />
+      <View
+        style={[
+          styles.statusBarScrim,
+          { height: statusBarHeight, backgroundColor: colors.background },
+        ]}
+      />
       <View style={[styles.topOverlay, { top }]}>
         <View style={[layout.fill, layout.tightStack, styles.passThrough]}>
           <View style={[layout.tightRow, styles.passThrough]}>
@@ -113,7 +120,7 @@ export function TimeLapseMap({
             <SitePopover site={selectedSite} time={time} onClose={() => setSelection(null)} />
           )}
         </View>
-        <MapButtons mapRef={mapRef} sites={sites} />
+        <MapButtons mapRef={mapRef} sites={sites} onSelectSite={setSelection} />
       </View>
       <View style={styles.bottomOverlay}>
         <TimeLapseCard
@@ -129,6 +136,7 @@ export function TimeLapseMap({
 }
 
 const styles = StyleSheet.create({
+  statusBarScrim: { position: 'absolute', left: 0, right: 0, opacity: 0.75 },
   topOverlay: {
     position: 'absolute',
     left: GAP,

@@ -54,6 +54,7 @@ export function TimeSlider({ colors, value, valueText, onChange }: TimeSliderPro
       .minDistance(0)
       .onBegin(({ x }) => moveThumb(x))
       .onUpdate(({ x }) => moveThumb(x))
+      .onEnd(({ x }) => moveThumb(x))
       .onFinalize(() => isDragging.set(false));
   }, [stepWidth, maxValue, thumbValue, isDragging, system, onChange]);
 
@@ -65,7 +66,7 @@ export function TimeSlider({ colors, value, valueText, onChange }: TimeSliderPro
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label={t('map.slider')}
         aria-valuemin={0}
         aria-valuemax={maxValue}

@@ -39,14 +39,20 @@ function KeyValues({ hour, verdict, method }: EvaluatedHour & { method: Method }
         return (
           <View
             key={metric}
-            style={[styles.value, { backgroundColor: tokens && colors[tokens.surface] }]}
+            style={[styles.value, { backgroundColor: colors[tokens?.surface ?? 'surface'] }]}
           >
             <Text variant="small" color={tokens?.text ?? 'textSubtle'} isFitted>
               {t(`metrics.${metric}.label`)}
             </Text>
             <View style={styles.figure}>
               {isWind && <WindArrow dirDeg={hour.dirDeg} color={tokens?.text} />}
-              <Text variant="heading" color={tokens?.text} isFitted>
+              <Text
+                variant="heading"
+                color={tokens?.text}
+                isCentered
+                maxFontSizeMultiplier={1.3}
+                style={layout.shrink}
+              >
                 {formatCell(metric, hour[metric])}
                 <Text variant="small" color={tokens?.text}>
                   {` ${getUnit(METRIC_QUANTITIES[metric])}`}
@@ -80,9 +86,7 @@ export function VerdictCard({
 
   return (
     <Card style={styles.card}>
-      <Touchable onPress={onPress}>
-        <VerdictDial forecast={forecast} now={now} caption={outlook} />
-      </Touchable>
+      <VerdictDial forecast={forecast} now={now} caption={outlook} onPress={onPress} />
       {current && current.verdict.color !== 'grey' ? (
         <Touchable onPress={() => setIsExplained(true)} style={layout.tightStack}>
           <View>

@@ -12,6 +12,7 @@ import { SPACING, VERDICT_HEIGHTS, VERDICT_TOKENS } from '../../theme/tokens';
 import { formatHourSummary } from '../forecast/HourStrip';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { VerdictBadge } from '../ui/VerdictBadge';
 
 export const DIAL_SIZE = 236;
@@ -61,6 +62,7 @@ interface VerdictDialProps {
   forecast: EvaluatedForecast;
   now: number;
   caption: string;
+  onPress(): void;
 }
 
 function ClockLabel({ text }: { text: string }) {
@@ -78,7 +80,7 @@ function ClockLabel({ text }: { text: string }) {
 }
 
 /** A 24-hour clock face of the coming day, with the current verdict at its centre. */
-export function VerdictDial({ forecast, now, caption }: VerdictDialProps) {
+export function VerdictDial({ forecast, now, caption, onPress }: VerdictDialProps) {
   const { t, lang, formatHour } = useI18n();
   const { colors } = useTheme();
   const color = getColorAt(forecast, now);
@@ -95,9 +97,8 @@ export function VerdictDial({ forecast, now, caption }: VerdictDialProps) {
   );
 
   return (
-    <View
-      accessible
-      role="img"
+    <Touchable
+      onPress={onPress}
       aria-label={`${title}, ${caption}. ${t('now.dialSummary', { summary })}`}
       style={layout.center}
     >
@@ -142,7 +143,7 @@ export function VerdictDial({ forecast, now, caption }: VerdictDialProps) {
         <ClockLabel text={getClockFormat(lang) === '12h' ? '6' : '18'} />
       </View>
       <ClockLabel text={formatHour(0)} />
-    </View>
+    </Touchable>
   );
 }
 

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import type { Rules } from '../../domain/rules';
 import { listThresholds } from '../../domain/thresholds';
 import { useI18n } from '../../i18n/I18nContext';
-import { capitalizeText } from '../../i18n/valueFormat';
 import { SPACING } from '../../theme/tokens';
 import { layout } from '../ui/layout';
 import { RowGroup } from '../ui/RowGroup';
@@ -20,7 +19,7 @@ export function ThresholdList({ rules }: { rules: Rules }) {
       {metrics.map((metric) => (
         <View key={metric} accessible style={[layout.columns, styles.row]}>
           <Text variant="label" style={layout.fill}>
-            {capitalizeText(t(`metrics.${metric}.name`))}
+            {t(`metrics.${metric}.label`)}
           </Text>
           <View style={styles.limits}>
             {thresholds

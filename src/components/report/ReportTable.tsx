@@ -15,7 +15,7 @@ import { layout } from '../ui/layout';
 import { VerdictBadge } from '../ui/VerdictBadge';
 
 export function ReportTable({ rows, rules }: Pick<DayReport, 'rows' | 'rules'>) {
-  const { t, formatHour, formatCell, formatReasons, getUnit } = useI18n();
+  const { t, formatHour, formatCell, formatReasons, formatSpokenHour, getUnit } = useI18n();
   const { windMetric } = METHODS[rules.methodId];
   const columns: { metric: Metric; title: string; width: number }[] = [
     { metric: windMetric, title: t(`table.${windMetric}`), width: 42 },
@@ -25,6 +25,8 @@ export function ReportTable({ rows, rules }: Pick<DayReport, 'rows' | 'rules'>) 
     { metric: 'rainMm', title: t('table.rain'), width: 39 },
     { metric: 'kp', title: 'Kp', width: 20 },
   ];
+
+  const metrics = columns.map(({ metric }) => metric);
 
   function formatValue(metric: Metric, hour: ForecastHour): string {
     if (metric !== 'inversionStrength') return formatCell(metric, hour[metric]);
@@ -46,7 +48,9 @@ export function ReportTable({ rows, rules }: Pick<DayReport, 'rows' | 'rules'>) 
       {rows.map(({ hour, verdict }) => (
         <View
           key={hour.time}
+          testID="report-row"
           accessible
+          aria-label={formatSpokenHour({ hour, verdict }, formatHour(hour.localMinute), metrics)}
           style={[styles.row, verdict.color === 'green' && styles.greenRow]}
         >
           <ReportText style={hour.localMinute % 60 === 0 ? styles.hour : styles.halfHour}>

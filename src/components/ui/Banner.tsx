@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TONES, type Tone } from './tones';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, useTheme } from '../../theme/ThemeContext';
 import { GAP, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
 
@@ -18,8 +19,9 @@ export function Banner({ icon, message, tone = 'amber', action }: BannerProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { surface, text } = TONES[tone];
+  useAnnouncement(tone === 'red' ? message : undefined);
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: colors[surface] }]}>
+    <View style={[styles.banner, { backgroundColor: colors[surface] }]}>
       <Icon name={icon} size={20} color={text} />
       <Text variant="label" color={text} style={styles.message}>
         {message}

@@ -6,7 +6,7 @@ import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { Text } from './Text';
 import { useI18n } from '../../i18n/I18nContext';
-import { SPACING } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
 
 interface HeaderProps {
   title: string;
@@ -47,6 +47,10 @@ export function StackHeader({ title, children }: HeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  bar: {
+    minHeight: MIN_TOUCH_SIZE + SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
   stackTitle: { flex: 1, marginLeft: SPACING.xs },
 });

@@ -9,7 +9,7 @@ export function Pill({ label, tone = 'accent' }: { label: string; tone?: Tone })
   const { surface, text } = TONES[tone];
   return (
     <View style={[styles.pill, { backgroundColor: useTheme().colors[surface] }]}>
-      <Text variant="captionStrong" color={text} isFitted>
+      <Text variant="captionStrong" color={text} isSingleLine>
         {label}
       </Text>
     </View>

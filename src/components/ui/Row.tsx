@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, Switch, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useTheme } from '../../theme/ThemeContext';
-import { GAP, SPACING } from '../../theme/tokens';
+import { GAP, RADIUS, SPACING } from '../../theme/tokens';
 
 interface RowProps extends Pick<
   TouchableProps,
@@ -72,22 +72,27 @@ interface SwitchRowProps extends Pick<RowProps, 'label' | 'description' | 'icon'
   onChange(isOn: boolean): void;
 }
 
+/** The whole row is the switch, because a bare one is too small for a gloved thumb. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const { colors } = useTheme();
+  const indicator = (
+    <View
+      style={[
+        styles.track,
+        isOn && styles.trackOn,
+        { backgroundColor: isOn ? colors.accent : colors.greyFill },
+      ]}
+    >
+      <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
+    </View>
+  );
   return (
     <Row
       {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.label}
-          value={isOn}
-          onValueChange={onChange}
-          hitSlop={GAP}
-          trackColor={{ true: colors.accent, false: colors.greyFill }}
-          ios_backgroundColor={colors.greyFill}
-          thumbColor={colors.surface}
-        />
-      }
+      role="switch"
+      aria-checked={isOn}
+      trailing={indicator}
+      onPress={() => onChange(!isOn)}
     />
   );
 }
@@ -136,6 +141,9 @@ const styles = StyleSheet.create({
     minHeight: 52,
     paddingVertical: SPACING.sm,
   },
+  track: { width: 50, padding: 3, borderRadius: RADIUS.full },
+  trackOn: { alignItems: 'flex-end' },
+  thumb: { width: 24, height: 24, borderRadius: RADIUS.full },
   labels: { flex: 1 },
   value: { maxWidth: '42%', textAlign: 'right' },
 });

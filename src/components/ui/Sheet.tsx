@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
@@ -11,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton';
 import { layout } from './layout';
+import { useSheetRegistration } from './SheetHost';
 import { Text } from './Text';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useI18n } from '../../i18n/I18nContext';
@@ -31,25 +33,43 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-/**
- * Presents when it mounts, and the library slides it out when it unmounts. `dismiss()` is never
- * called, because dismissing a sheet that is not presented yet keeps it from ever opening.
- */
+// The library's own background and handle announce themselves in English.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function SheetHandle() {
+  return <View style={useStyles().handle} />;
+}
+
+/** Presents when it mounts, and the library slides it out when it unmounts. */
 function SheetModal({ onClose, children }: Pick<SheetProps, 'onClose'> & { children: ReactNode }) {
-  const styles = useStyles();
   const modalRef = useRef<BottomSheetModal>(null);
+  /** Set when this component has unmounted, after which the library can still call back. */
+  const orphanRef = useRef<BottomSheetModal>(null);
   const maxHeight = useWindowDimensions().height - useSafeAreaInsets().top - SPACING.xxl;
 
   useEffect(() => {
+    const modal = modalRef.current;
+    orphanRef.current = null;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    return () => {
+      orphanRef.current = modal;
+    };
   }, []);
 
   useBackButton(onClose);
+  useSheetRegistration();
 
+  /** The library ignores an unmount that comes before its opening animation. */
+  function dismissIfOrphaned(index: number) {
+    if (index >= 0) orphanRef.current?.dismiss();
+  }
+
+  /** After an unmount, `onClose` could close the sheet that replaced this one. */
   function handleDismiss() {
-    // The ref is null after an unmount, when `onClose` could close the sheet that replaced this one.
-    if (modalRef.current) onClose();
+    if (!orphanRef.current) onClose();
   }
 
   return (
@@ -59,8 +79,9 @@ function SheetModal({ onClose, children }: Pick<SheetProps, 'onClose'> & { child
       stackBehavior="push"
       maxDynamicContentSize={maxHeight}
       backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onChange={dismissIfOrphaned}
       onDismiss={handleDismiss}
     >
       {children}
@@ -94,7 +115,7 @@ export function Sheet({ children, ...props }: SheetProps & { children: ReactNode
   const padding = useContentPadding();
   return (
     <SheetModal onClose={props.onClose}>
-      <BottomSheetScrollView aria-modal contentContainerStyle={{ ...padding, gap: GAP }}>
+      <BottomSheetScrollView contentContainerStyle={{ ...padding, gap: GAP }}>
         <SheetHeader {...props} />
         {children}
       </BottomSheetScrollView>
@@ -119,7 +140,6 @@ export function ListSheet<Item extends { id: string }>({
   return (
     <SheetModal onClose={props.onClose}>
       <BottomSheetFlatList
-        aria-modal
         data={items}
         renderItem={({ item }: { item: Item }) => renderItem(item)}
         contentContainerStyle={{ ...padding, gap: SPACING.xs }}
@@ -131,6 +151,18 @@ export function ListSheet<Item extends { id: string }>({
 }
 
 const useStyles = createStylesHook(({ colors, outline }) => ({
-  background: { backgroundColor: colors.background, borderRadius: RADIUS.lg, ...outline },
-  handle: { width: 40, backgroundColor: colors.greyFill },
+  background: {
+    backgroundColor: colors.background,
+    borderTopLeftRadius: RADIUS.lg,
+    borderTopRightRadius: RADIUS.lg,
+    ...outline,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.greyFill,
+  },
 }));

@@ -8,21 +8,19 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorToken;
   isCentered?: boolean;
-  /** For text in a table, chart or dial: one line that shrinks to fit, scaled at most to 130%. */
+  /** For text in a table, chart or control: one line, scaled at most to 130%. */
+  isSingleLine?: boolean;
+  /** A single line whose font shrinks until it fits. Costly to lay out on Android. */
   isFitted?: boolean;
 }
 
-const FITTED_PROPS = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  minimumFontScale: 0.7,
-  maxFontSizeMultiplier: 1.3,
-};
+const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 
 export function Text({
   variant = 'body',
   color = 'text',
   isCentered,
+  isSingleLine,
   isFitted,
   style,
   ...props
@@ -31,9 +29,16 @@ export function Text({
   const styles = useStyles();
   return (
     <NativeText
-      {...(isFitted && FITTED_PROPS)}
+      {...((isSingleLine || isFitted) && SINGLE_LINE_PROPS)}
+      adjustsFontSizeToFit={isFitted}
       {...props}
-      style={[styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[
+        styles[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        isFitted && styles.fitted,
+        style,
+      ]}
     />
   );
 }
@@ -41,4 +46,6 @@ export function Text({
 const useStyles = createStylesHook(({ textStyles }) => ({
   ...textStyles,
   centered: { textAlign: 'center' },
+  // With a fixed line height, iOS can find no size that fits and shrinks the text to 4 points.
+  fitted: { lineHeight: undefined },
 }));

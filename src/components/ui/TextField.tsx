@@ -3,6 +3,7 @@ import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } 
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStylesHook, useTheme } from '../../theme/ThemeContext';
 import { GAP, RADIUS, SPACING } from '../../theme/tokens';
 
@@ -18,9 +19,10 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
 }
 
 export function ErrorText({ message }: { message: string | undefined }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
-    <Text role="alert" aria-live="polite" variant="captionStrong" color="redText">
+    <Text role="alert" variant="captionStrong" color="redText">
       {message}
     </Text>
   );

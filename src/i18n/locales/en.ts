@@ -101,7 +101,7 @@ export const en = {
     heatIndex: { label: 'Feels like', name: 'heat index', value: 'feels like %{value}' },
     inversionStrength: {
       label: 'Inversion',
-      name: 'inversion (80 m vs 2 m)',
+      name: 'temperature at 80 m',
       value: '%{value} warmer at 80 m',
     },
     rainMm: { label: 'Rain', name: 'rain', value: '%{value}' },
@@ -355,6 +355,7 @@ export const en = {
     boundary: 'Boundary',
     useMine: 'Use my location',
     coordinates: 'Coordinates or map link',
+    placeholder: 'Latitude, longitude',
     denied: 'Amaina has no permission to use your location.',
     unavailable: 'Could not get a GPS fix.',
     manualHint: 'Tap the map or type the coordinates.',
@@ -485,7 +486,8 @@ export const en = {
     moreFields: 'Up to %{max} fields with Pro',
     windowAlertsHelp: 'When a new window appears at any field',
     minWindow: 'Shortest window',
-    cancellationNote: 'If a window you were told about turns bad, you always get a cancellation.',
+    cancellationNote:
+      'If a window you were told about turns bad, the next check sends a cancellation.',
     backgroundNote: 'Your phone decides when background checks run, so open Amaina before you go.',
   },
   permission: {

@@ -104,7 +104,7 @@ export const es: Messages = {
     heatIndex: { label: 'Sensación', name: 'índice de calor', value: 'sensación de %{value}' },
     inversionStrength: {
       label: 'Inversión',
-      name: 'inversión (80 m y 2 m)',
+      name: 'temperatura a 80 m',
       value: '%{value} más a 80 m',
     },
     rainMm: { label: 'Lluvia', name: 'lluvia', value: '%{value}' },
@@ -365,6 +365,7 @@ export const es: Messages = {
     boundary: 'Contorno',
     useMine: 'Usar mi ubicación',
     coordinates: 'Coordenadas o enlace de mapa',
+    placeholder: 'Latitud, longitud',
     denied: 'Amaina no tiene permiso para usar tu ubicación.',
     unavailable: 'No se pudo obtener señal de GPS.',
     manualHint: 'Toca el mapa o escribe las coordenadas.',
@@ -496,7 +497,7 @@ export const es: Messages = {
     windowAlertsHelp: 'Cuando aparece una ventana nueva en cualquier lote',
     minWindow: 'Ventana mínima',
     cancellationNote:
-      'Si una ventana que te avisamos deja de ser apta, siempre recibes la cancelación.',
+      'Si una ventana que te avisamos deja de ser apta, la siguiente revisión envía la cancelación.',
     backgroundNote:
       'Tu teléfono decide cuándo revisar en segundo plano, así que abre Amaina antes de salir.',
   },

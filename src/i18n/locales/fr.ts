@@ -110,7 +110,7 @@ export const fr: Messages = {
     heatIndex: { label: 'Ressenti', name: 'indice de chaleur', value: 'ressenti %{value}' },
     inversionStrength: {
       label: 'Inversion',
-      name: 'inversion (80 m et 2 m)',
+      name: 'température à 80 m',
       value: '%{value} de plus à 80 m',
     },
     rainMm: { label: 'Pluie', name: 'pluie', value: '%{value}' },
@@ -367,6 +367,7 @@ export const fr: Messages = {
     boundary: 'Contour',
     useMine: 'Utiliser ma position',
     coordinates: 'Coordonnées ou lien de carte',
+    placeholder: 'Latitude, longitude',
     denied: 'Amaina n’a pas l’autorisation d’utiliser votre position.',
     unavailable: 'Signal GPS introuvable.',
     manualHint: 'Touchez la carte ou saisissez les coordonnées.',
@@ -499,7 +500,8 @@ export const fr: Messages = {
     moreFields: 'Jusqu’à %{max} parcelles avec Pro',
     windowAlertsHelp: 'Quand un nouveau créneau apparaît sur une parcelle',
     minWindow: 'Créneau minimal',
-    cancellationNote: 'Si un créneau annoncé se dégrade, vous recevez toujours une annulation.',
+    cancellationNote:
+      'Si un créneau annoncé se dégrade, la vérification suivante envoie une annulation.',
     backgroundNote:
       'Le téléphone décide quand vérifier en arrière-plan : ouvrez Amaina avant de partir.',
   },

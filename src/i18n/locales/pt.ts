@@ -104,7 +104,7 @@ export const pt: Messages = {
     heatIndex: { label: 'Sensação', name: 'índice de calor', value: 'sensação de %{value}' },
     inversionStrength: {
       label: 'Inversão',
-      name: 'inversão (80 m e 2 m)',
+      name: 'temperatura a 80 m',
       value: '%{value} a mais a 80 m',
     },
     rainMm: { label: 'Chuva', name: 'chuva', value: '%{value}' },
@@ -358,6 +358,7 @@ export const pt: Messages = {
     boundary: 'Contorno',
     useMine: 'Usar minha localização',
     coordinates: 'Coordenadas ou link de mapa',
+    placeholder: 'Latitude, longitude',
     denied: 'O Amaina não tem permissão para usar sua localização.',
     unavailable: 'Não foi possível obter sinal de GPS.',
     manualHint: 'Toque no mapa ou digite as coordenadas.',
@@ -488,7 +489,7 @@ export const pt: Messages = {
     windowAlertsHelp: 'Quando surge uma nova janela em qualquer talhão',
     minWindow: 'Janela mínima',
     cancellationNote:
-      'Se uma janela avisada deixar de ser favorável, você sempre recebe o cancelamento.',
+      'Se uma janela avisada deixar de ser favorável, a verificação seguinte envia o cancelamento.',
     backgroundNote:
       'O celular decide quando verificar em segundo plano, então abra o Amaina antes de sair.',
   },
