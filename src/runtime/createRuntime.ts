@@ -49,12 +49,14 @@ export function createRuntime(services: Services) {
     return hasTierChanged ? refresh.refreshForecasts() : isSuccessful;
   }
 
+  /** Onboarding returns only with the last step, so an interrupted erase can be repeated. */
   async function eraseAllData(): Promise<void> {
-    await eraseRecords(stores);
+    await stores.fields.eraseState();
     // With no field left, this cancels the scheduled morning notices.
     await alertScheduler.syncAlerts();
     await stores.alerts.eraseState();
     await forecastCache.eraseForecasts();
+    await eraseRecords(stores);
   }
 
   return {
