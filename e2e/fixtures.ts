@@ -11,7 +11,7 @@ type Role = Parameters<Page['getByRole']>[0];
 type Position = [x: number, y: number];
 
 /** 08:24 on the fake phone's clock. */
-export const MORNING_TIME = '2027-01-09T11:24:00Z';
+const MORNING_TIME = '2027-01-09T11:24:00Z';
 
 function createAppDriver(page: Page, lang: Language, isSunMode: boolean) {
   const t = createTranslate(lang);

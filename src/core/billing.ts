@@ -4,7 +4,7 @@ export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'failed';
 /** `unknown` means that the store could not be reached, which leaves the tier unchanged. */
 export type SubscriptionStatus = 'pro' | 'free' | 'unknown';
 
-export interface Offer {
+interface Offer {
   /** The annual price, formatted by the store. */
   price: string;
 }

@@ -16,7 +16,7 @@ export type TabParamList = {
 };
 
 /** The unsaved field that a profile is being chosen for. */
-export interface ProfileTarget extends Pick<Field, 'methodId' | 'profileId' | 'conditions'> {
+interface ProfileTarget extends Pick<Field, 'methodId' | 'profileId' | 'conditions'> {
   coordinates: Coordinates | null;
 }
 

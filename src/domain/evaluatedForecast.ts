@@ -80,7 +80,7 @@ export function getHorizon(forecast: CachedForecast, now: number, forecastDays: 
 }
 
 /** The part of `localDay` that is not before `now`. */
-export function getRemainingDayRange(
+function getRemainingDayRange(
   forecast: CachedForecast,
   localDay: number,
   now: number,

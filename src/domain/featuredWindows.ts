@@ -3,7 +3,7 @@ import { getLocalDay } from './localTime';
 import type { TimeRange } from './time';
 import { isWindowOpen, listWindowsInRange, type SuitableWindow } from './windows';
 
-export type WindowRole = 'open' | 'next' | 'todayBest' | 'tomorrowBest';
+type WindowRole = 'open' | 'next' | 'todayBest' | 'tomorrowBest';
 
 export interface FeaturedWindow {
   window: SuitableWindow;

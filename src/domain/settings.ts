@@ -7,9 +7,9 @@ export const MAP_TYPES = ['standard', 'satellite'] as const;
 export const MIN_WINDOW_HOURS = [2, 3, 4] as const;
 
 export type Language = (typeof LANGUAGES)[number];
-export type WindUnit = (typeof WIND_UNITS)[number];
-export type TempUnit = (typeof TEMP_UNITS)[number];
-export type RainUnit = (typeof RAIN_UNITS)[number];
+type WindUnit = (typeof WIND_UNITS)[number];
+type TempUnit = (typeof TEMP_UNITS)[number];
+type RainUnit = (typeof RAIN_UNITS)[number];
 export type ThemePreference = (typeof THEME_PREFERENCES)[number];
 export type MapType = (typeof MAP_TYPES)[number];
 

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useStore } from 'zustand';
 
 import { useRuntime } from './useRuntime';
@@ -29,6 +30,11 @@ export function useFields(): Field[] {
 
 export function useActiveField(): Field | null {
   return findActiveField(useFields(), useSetting('activeFieldId'));
+}
+
+/** For a tab that is slow to render: it follows an edit in time slices, after the tap's own frame. */
+export function useDeferredActiveField(): Field | null {
+  return useDeferredValue(useActiveField());
 }
 
 export function useCustomProfiles(): CustomProfile[] {

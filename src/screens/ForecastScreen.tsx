@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { memo, useCallback, useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 
 import { FieldHeader } from '../components/fields/FieldHeader';
@@ -16,7 +16,7 @@ import type { EvaluatedForecast } from '../domain/evaluatedForecast';
 import type { Field } from '../domain/field';
 import { getLocalDay, resolveLocalTime } from '../domain/localTime';
 import { useFieldForecast } from '../hooks/useForecast';
-import { useActiveField, useCurrentTime, useTierLimits } from '../hooks/useStores';
+import { useDeferredActiveField, useCurrentTime, useTierLimits } from '../hooks/useStores';
 import { useI18n } from '../i18n/I18nContext';
 
 type ForecastScreenProps = TabScreenProps<'Forecast'>;
@@ -34,6 +34,8 @@ function LoadedForecast({
   const today = getLocalDay(now, zone);
   const requestedDay = getLocalDay(route.params?.time ?? now, zone);
   const localDay = Math.min(Math.max(requestedDay, today), today + forecastDays - 1);
+
+  const tableDay = useDeferredValue(localDay);
 
   // Noon stays on the same date when the user switches to a field in another zone.
   const selectDay = useCallback(
@@ -59,12 +61,12 @@ function LoadedForecast({
   return (
     <Screen header={header}>
       <DayStrip forecast={forecast} today={today} selectedDay={localDay} onSelect={selectDay} />
-      <DayForecast forecast={forecast} localDay={localDay} />
+      <DayForecast forecast={forecast} localDay={tableDay} />
     </Screen>
   );
 }
 
-function FieldForecast(props: ForecastScreenProps & { field: Field }) {
+const FieldForecast = memo(function FieldForecast(props: ForecastScreenProps & { field: Field }) {
   const forecast = useFieldForecast(props.field);
   if (forecast) return <LoadedForecast {...props} forecast={forecast} />;
   return (
@@ -74,11 +76,11 @@ function FieldForecast(props: ForecastScreenProps & { field: Field }) {
       </ScrollView>
     </Screen>
   );
-}
+});
 
 export function ForecastScreen(props: ForecastScreenProps) {
   const { t } = useI18n();
-  const field = useActiveField();
+  const field = useDeferredActiveField();
   return field ? (
     <FieldForecast {...props} field={field} />
   ) : (

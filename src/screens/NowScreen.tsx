@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { ScrollView } from 'react-native';
 
 import { FieldHeader } from '../components/fields/FieldHeader';
@@ -16,11 +17,11 @@ import { layout } from '../components/ui/layout';
 import { Screen } from '../components/ui/Screen';
 import type { Field } from '../domain/field';
 import { useFieldForecast } from '../hooks/useForecast';
-import { useActiveField, useCurrentTime, useSetting } from '../hooks/useStores';
+import { useDeferredActiveField, useCurrentTime, useSetting } from '../hooks/useStores';
 import { useUpdateSettings } from '../hooks/useUpdateSettings';
 import { useI18n } from '../i18n/I18nContext';
 
-function FieldNow({ field }: { field: Field }) {
+const FieldNow = memo(function FieldNow({ field }: { field: Field }) {
   const { t } = useI18n();
   const navigation = useNavigation();
   const updateSettings = useUpdateSettings();
@@ -65,10 +66,10 @@ function FieldNow({ field }: { field: Field }) {
       </ScrollView>
     </Screen>
   );
-}
+});
 
 export function NowScreen() {
   const { t } = useI18n();
-  const field = useActiveField();
+  const field = useDeferredActiveField();
   return field ? <FieldNow field={field} /> : <NoFieldsScreen title={t('tabs.Now')} />;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -8,7 +9,7 @@ import { Touchable } from '../ui/Touchable';
 export const OPEN_METEO_URL = 'https://open-meteo.com/';
 
 /** Open-Meteo's licence requires this link beside every display of its data. */
-export function DataCredit() {
+export const DataCredit = memo(function DataCredit() {
   const { t } = useI18n();
   const openUrl = useOpenUrl();
   return (
@@ -18,7 +19,7 @@ export function DataCredit() {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   link: { alignSelf: 'center' },

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExplanationSheet } from './ExplanationSheet';
@@ -41,7 +41,7 @@ function MissingModelBanner({ rows }: { rows: readonly EvaluatedHour[] }) {
 }
 
 /** The chart and the hourly table of one local day. Today starts at the current hour. */
-export function DayForecast({
+export const DayForecast = memo(function DayForecast({
   forecast,
   localDay,
 }: {
@@ -102,6 +102,7 @@ export function DayForecast({
         // Keys by index reuse the rows' native views when the day changes.
         keyExtractor={(_, index) => String(index)}
         initialNumToRender={8}
+        windowSize={3}
         stickySectionHeadersEnabled
         refreshControl={<PullToRefresh />}
         contentContainerStyle={styles.content}
@@ -129,7 +130,7 @@ export function DayForecast({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.md, paddingTop: SPACING.xs },

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { CachedForecast } from '../../domain/forecast';
 import { isStale } from '../../domain/freshness';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -7,7 +9,11 @@ import { joinParts } from '../../i18n/valueFormat';
 import { Banner } from '../ui/Banner';
 
 /** Says when `forecast` was fetched, if the device is offline, a refresh failed or it is stale. */
-export function ForecastBanner({ forecast }: { forecast: CachedForecast }) {
+export const ForecastBanner = memo(function ForecastBanner({
+  forecast,
+}: {
+  forecast: CachedForecast;
+}) {
   const { t, formatDayTime, formatDuration } = useI18n();
   const { refreshForecasts } = useRuntime();
   const now = useCurrentTime();
@@ -39,4 +45,4 @@ export function ForecastBanner({ forecast }: { forecast: CachedForecast }) {
       }}
     />
   );
-}
+});

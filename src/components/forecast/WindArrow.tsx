@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { getDownwindDeg } from '../../domain/compass';
@@ -11,7 +12,11 @@ interface WindArrowProps {
 }
 
 /** Points where the wind goes. */
-export function WindArrow({ dirDeg, size = 13, color = 'text' }: WindArrowProps) {
+export const WindArrow = memo(function WindArrow({
+  dirDeg,
+  size = 13,
+  color = 'text',
+}: WindArrowProps) {
   const { colors } = useTheme();
   if (dirDeg === null) return null;
   return (
@@ -23,4 +28,4 @@ export function WindArrow({ dirDeg, size = 13, color = 'text' }: WindArrowProps)
       />
     </Svg>
   );
-}
+});

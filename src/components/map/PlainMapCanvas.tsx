@@ -4,7 +4,14 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import Svg, { Path } from 'react-native-svg';
 
 import { PlainMarker, VertexMarker } from './PlainMarkers';
-import { createPolygonPath, type Point, type Size, type Viewport } from './projection';
+import {
+  createPolygonPath,
+  getVisibleBounds,
+  overlapsBounds,
+  type Point,
+  type Size,
+  type Viewport,
+} from './projection';
 import type { BaseMapProps, MapPolygon } from '../../core/baseMap';
 import type { MapType } from '../../domain/settings';
 import { useTheme } from '../../theme/ThemeContext';
@@ -74,6 +81,9 @@ export function PlainMapCanvas(props: PlainMapCanvasProps) {
   const { size, center, viewport, liveViewport, mapType, Background = GridBackground } = props;
   const width = size.width * OVERSCAN_FACTOR;
   const height = size.height * OVERSCAN_FACTOR;
+  const bounds = getVisibleBounds(viewport, { width, height });
+  const polygons = props.polygons.filter(({ polygon }) => overlapsBounds(polygon, bounds));
+  const markers = props.markers.filter(({ lat, lon }) => overlapsBounds([[lat, lon]], bounds));
   const gestureStyle = useAnimatedStyle(() => {
     const { x, y, scale } = liveViewport.get();
     return {
@@ -99,11 +109,11 @@ export function PlainMapCanvas(props: PlainMapCanvasProps) {
         viewBox={`${-width / 2} ${-height / 2} ${width} ${height}`}
       >
         <Background viewport={viewport} mapType={mapType} width={width} height={height} />
-        {props.polygons.map((polygon) => (
+        {polygons.map((polygon) => (
           <PolygonShape key={polygon.id} {...polygon} viewport={viewport} />
         ))}
       </Svg>
-      {props.markers.map((marker) =>
+      {markers.map((marker) =>
         marker.icon === 'vertex' ? (
           <VertexMarker
             key={`${marker.id} ${marker.lat} ${marker.lon}`}

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -44,7 +44,7 @@ function getSurroundingRegion(field: Field) {
   };
 }
 
-export function TimeLapseMap({
+export const TimeLapseMap = memo(function TimeLapseMap({
   activeField,
   activeForecast,
   sites,
@@ -133,7 +133,7 @@ export function TimeLapseMap({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   statusBarScrim: { position: 'absolute', left: 0, right: 0, opacity: 0.75 },

@@ -48,6 +48,29 @@ export function unprojectPoint(offset: Point, { x, y, scale }: Viewport): Coordi
   };
 }
 
+export function getVisibleBounds(viewport: Viewport, { width, height }: Size) {
+  const halfWidth = width / 2 / viewport.scale;
+  return {
+    north: unprojectPoint({ x: 0, y: -height / 2 }, viewport).lat,
+    south: unprojectPoint({ x: 0, y: height / 2 }, viewport).lat,
+    west: 360 * (viewport.x - halfWidth),
+    east: 360 * (viewport.x + halfWidth),
+  };
+}
+
+/** Whether the bounding box of `vertices` overlaps `bounds`. */
+export function overlapsBounds(
+  vertices: Polygon,
+  bounds: ReturnType<typeof getVisibleBounds>,
+): boolean {
+  return (
+    vertices.some((vertex) => vertex[0] <= bounds.north) &&
+    vertices.some((vertex) => vertex[0] >= bounds.south) &&
+    vertices.some((vertex) => vertex[1] <= bounds.east) &&
+    vertices.some((vertex) => vertex[1] >= bounds.west)
+  );
+}
+
 export function getMetresPerPoint(viewport: Viewport): number {
   const { lat } = unprojectPoint({ x: 0, y: 0 }, viewport);
   return (EQUATOR_LENGTH_M * Math.cos(lat * RADIANS_PER_DEGREE)) / viewport.scale;

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { listCheckpointSites, listFieldSites, listSensitiveArcs } from './mapSites';
@@ -15,21 +15,27 @@ export function useMapSites(activeField: Field) {
   const { t } = useI18n();
   const { colors } = useTheme();
   const { maxCheckpoints } = useTierLimits();
-  const fields = useFields();
+  const fields = useDeferredValue(useFields());
   const checkpoints = useStore(useRuntime().stores.checkpoints);
 
   const checkpointSites = useMemo(
     () => listCheckpointSites(checkpoints.slice(0, maxCheckpoints), activeField, t),
     [checkpoints, maxCheckpoints, activeField, t],
   );
-  const sites = useMemo(
-    () => [...listFieldSites(fields, activeField), ...checkpointSites],
-    [fields, activeField, checkpointSites],
-  );
+  const fieldSites = useMemo(() => listFieldSites(fields, activeField), [fields, activeField]);
+  const sites = useMemo(() => [...fieldSites, ...checkpointSites], [fieldSites, checkpointSites]);
   const sensitiveArcs = useMemo(() => listSensitiveArcs(fields, colors), [fields, colors]);
   usePointRefresh(checkpointSites);
 
-  return { sites, sensitiveArcs, forecasts: useFieldForecasts(sites) };
+  // Separately, so that the fields, which a refresh has already evaluated, wait for no checkpoint.
+  const fieldForecasts = useFieldForecasts(fieldSites);
+  const checkpointForecasts = useFieldForecasts(checkpointSites);
+  const forecasts = useMemo(
+    () => new Map([...fieldForecasts, ...checkpointForecasts]),
+    [fieldForecasts, checkpointForecasts],
+  );
+
+  return { sites, sensitiveArcs, forecasts };
 }
 
 export type MapSites = ReturnType<typeof useMapSites>;

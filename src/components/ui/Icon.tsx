@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 
 import type { ColorToken } from '../../theme/palettes';
 import { useTheme } from '../../theme/ThemeContext';
@@ -11,6 +12,6 @@ interface IconProps {
   color?: ColorToken;
 }
 
-export function Icon({ name, size = 22, color = 'text' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text' }: IconProps) {
   return <Ionicons name={name} size={size} color={useTheme().colors[color]} aria-hidden />;
-}
+});

@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '../../theme/palettes';
-import { createStylesHook, useTheme } from '../../theme/ThemeContext';
+import { createStylesHook } from '../../theme/ThemeContext';
 import type { TextVariant } from '../../theme/typography';
 
 export interface TextProps extends NativeTextProps {
@@ -25,7 +25,7 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   const styles = useStyles();
   return (
     <NativeText
@@ -34,7 +34,7 @@ export function Text({
       {...props}
       style={[
         styles[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isCentered && styles.centered,
         isFitted && styles.fitted,
         style,
@@ -49,3 +49,7 @@ const useStyles = createStylesHook(({ textStyles }) => ({
   // With a fixed line height, iOS can find no size that fits and shrinks the text to 4 points.
   fitted: { lineHeight: undefined },
 }));
+
+const useColorStyles = createStylesHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);
