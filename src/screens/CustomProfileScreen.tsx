@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
+import { DataCredit } from '../components/forecast/DataCredit';
 import { FormTextField } from '../components/forms/FormTextField';
 import { LeaveGuard } from '../components/forms/LeaveGuard';
 import { SubmitButton } from '../components/forms/SubmitButton';
@@ -104,6 +105,7 @@ export function CustomProfileScreen({ route, navigation }: RootScreenProps<'Cust
             />
           </RowGroup>
         )}
+        <DataCredit />
       </ScrollScreen>
       <LeaveGuard isDirty={isDirty} />
     </FormProvider>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { DataCredit } from '../components/forecast/DataCredit';
 import { LeaveGuard } from '../components/forms/LeaveGuard';
 import { SuitableHoursPreview } from '../components/profiles/SuitableHoursPreview';
 import { ThresholdList } from '../components/profiles/ThresholdList';
@@ -65,6 +66,7 @@ export function ProfileEditorScreen({ route, navigation }: RootScreenProps<'Prof
         />
       </RowGroup>
       <ThresholdList rules={rules} />
+      <DataCredit />
       <LeaveGuard isDirty={selectedId !== target.profileId} />
     </ScrollScreen>
   );

@@ -11,7 +11,7 @@ import type { KpBin } from '../domain/kp';
 import type { ModelRun } from '../domain/modelSchedule';
 
 // One predicate per column is many times faster than one zod schema per number.
-export const columnSchema = z.custom<(number | null)[]>(
+const columnSchema = z.custom<(number | null)[]>(
   (column) =>
     Array.isArray(column) && column.every((value) => value === null || typeof value === 'number'),
 );

@@ -23,7 +23,7 @@ function createTheme(name: ThemeName, elevation: ViewStyle, outline: ViewStyle =
 
 export const THEMES: Record<ThemeName, Theme> = {
   light: createTheme('light', { boxShadow: '0 2px 10px rgba(27, 94, 87, 0.09)' }),
-  dark: createTheme('dark', {}),
+  dark: createTheme('dark', { boxShadow: `0 0 0 1px ${PALETTES.dark.border}` }),
   sun: createTheme('sun', SUN_OUTLINE, SUN_OUTLINE),
 };
 

@@ -68,7 +68,7 @@ export const HourRow = memo(function HourRow({
 }: HourRowProps) {
   const { t, formatHour, formatCell, formatSpokenHour, formatReasons } = useI18n();
   const { colors } = useTheme();
-  const hourText = isCurrent ? t('map.now') : formatHour(hour.localMinute);
+  const hourText = isCurrent ? t('tabs.Now') : formatHour(hour.localMinute);
   const metrics = columns.flatMap(({ metric, relatedMetrics }) => [metric, ...relatedMetrics]);
   const spokenLabel = formatSpokenHour({ hour, verdict }, hourText, metrics);
 

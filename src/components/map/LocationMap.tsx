@@ -101,6 +101,6 @@ export function LocationMap({
 }
 
 const useStyles = createStylesHook(({ outline }) => ({
-  frame: { flex: 1, minHeight: 180, overflow: 'hidden', borderRadius: RADIUS.lg, ...outline },
+  frame: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.lg, ...outline },
   buttons: { position: 'absolute', top: GAP, right: GAP },
 }));

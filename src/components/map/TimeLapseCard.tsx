@@ -104,14 +104,14 @@ export function TimeLapseCard({
           onPress={togglePlayback}
         />
         <View style={layout.fill}>
-          <Text variant="heading" isFitted>
+          <Text variant="bodyStrong" isFitted>
             {timeText}
           </Text>
           <Text variant="caption" color="textSubtle" isFitted>
             {joinParts(summary, useZoneSuffix(zone))}
           </Text>
         </View>
-        <Button variant="link" label={t('map.now')} onPress={() => selectHourOffset(0)} />
+        <Button variant="link" label={t('tabs.Now')} onPress={() => selectHourOffset(0)} />
       </View>
       <View>
         <TimeSlider

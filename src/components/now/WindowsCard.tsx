@@ -65,15 +65,15 @@ function WindowRow({
     <Touchable onPress={() => onPress(remainingRange.start)} style={[layout.row, styles.row]}>
       <IconTile icon={getWindowIcon(forecast, featured)} tone="green" />
       <View style={layout.fill}>
-        <Text variant="small" color="textSubtle">
-          {capitalizeText(label)}
-        </Text>
         <View style={layout.spreadRow}>
-          <Text variant="heading" style={layout.shrink}>
-            {formatWindow(window, zone)}
+          <Text variant="small" color="textSubtle" style={layout.shrink}>
+            {capitalizeText(label)}
           </Text>
           <Pill tone="green" label={t('time.hours', { count: window.hourCount })} />
         </View>
+        <Text variant="heading" style={styles.range}>
+          {formatWindow(window, zone)}
+        </Text>
         <View style={[layout.tightRow, layout.wrap, styles.notes]}>
           <Text
             variant="small"
@@ -131,5 +131,6 @@ export function WindowsCard({ forecast, onPress }: WindowsCardProps) {
 
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.sm },
+  range: { marginTop: -2 },
   notes: { rowGap: 0 },
 });

@@ -8,9 +8,7 @@ import { usePointForecast } from '../../hooks/useForecast';
 import { usePointRefresh } from '../../hooks/usePointRefresh';
 import { useCurrentTime } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
-import { DataCredit } from '../forecast/DataCredit';
 import { HourStrip } from '../forecast/HourStrip';
-import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Text } from '../ui/Text';
 
@@ -38,16 +36,13 @@ export function SuitableHoursPreview({ coordinates, rules, isPending }: Suitable
   });
   const count = colors.filter((color) => color === 'green').length;
   return (
-    <View style={layout.pageInset}>
-      <Card style={layout.tightStack}>
-        <Text variant="label" aria-live="polite">
-          {isPending
-            ? t('profile.previewPending')
-            : t('profile.suitableHours', { count, total: PREVIEW_HOUR_COUNT })}
-        </Text>
-        <HourStrip colors={colors} height={22} />
-        <DataCredit />
-      </Card>
+    <View style={[layout.pageInset, layout.tightStack]}>
+      <Text variant="label" aria-live="polite">
+        {isPending
+          ? t('profile.previewPending')
+          : t('profile.suitableHours', { count, total: PREVIEW_HOUR_COUNT })}
+      </Text>
+      <HourStrip colors={colors} height={22} />
     </View>
   );
 }

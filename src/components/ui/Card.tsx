@@ -24,7 +24,7 @@ export function SelectableCard({
   );
 }
 
-const useStyles = createStylesHook(({ colors, elevation, outline }) => ({
+const useStyles = createStylesHook(({ name, colors, elevation, outline }) => ({
   card: {
     padding: SPACING.md,
     borderRadius: RADIUS.lg,
@@ -37,5 +37,11 @@ const useStyles = createStylesHook(({ colors, elevation, outline }) => ({
     borderColor: 'transparent',
     ...outline,
   },
-  selected: { borderColor: colors.accent },
+  // Every card has an outline in sun mode, so there the selected one needs a second ring.
+  selected: {
+    borderColor: colors.accent,
+    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: name === 'sun' ? SELECTION_BORDER_WIDTH : 0,
+  },
 }));

@@ -294,7 +294,6 @@ export const en = {
     slider: 'Forecast hour',
     play: 'Play',
     pause: 'Pause',
-    now: 'Now',
     satellite: 'Satellite view',
     fitAll: 'Show all fields',
     zoomIn: 'Zoom in',

@@ -302,7 +302,6 @@ export const es: Messages = {
     slider: 'Hora del pronóstico',
     play: 'Reproducir',
     pause: 'Pausar',
-    now: 'Ahora',
     satellite: 'Vista satelital',
     fitAll: 'Ver todos los lotes',
     zoomIn: 'Acercar',

@@ -24,7 +24,7 @@ export const fr: Messages = {
       'Les verdicts sont indicatifs. Vérifiez les conditions sur la parcelle. La décision de traiter et le respect de l’étiquette et de la réglementation incombent à l’applicateur.',
   },
   tabs: {
-    Now: 'Maintenant',
+    Now: 'Actuel',
     Forecast: 'Prévisions',
     Map: 'Carte',
     Fields: 'Parcelles',
@@ -304,7 +304,6 @@ export const fr: Messages = {
     slider: 'Heure des prévisions',
     play: 'Lecture',
     pause: 'Pause',
-    now: 'Actuel',
     satellite: 'Vue satellite',
     fitAll: 'Voir toutes les parcelles',
     zoomIn: 'Zoom avant',
@@ -582,7 +581,7 @@ export const fr: Messages = {
     totalRain: 'Pluie prévue',
   },
   paywall: {
-    headline: 'Planifiez 14 jours.\nGagnez des créneaux.',
+    headline: 'Planifiez 14 jours.\nAnticipez mieux.',
     features: {
       forecastDays: 'Prévisions horaires',
       mapHours: 'Carte animée',

@@ -296,7 +296,6 @@ export const pt: Messages = {
     slider: 'Hora da previsão',
     play: 'Reproduzir',
     pause: 'Pausar',
-    now: 'Agora',
     satellite: 'Imagem de satélite',
     fitAll: 'Ver todos os talhões',
     zoomIn: 'Aproximar',
