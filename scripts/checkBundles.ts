@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import path from 'node:path';
 
-import { runExpoCommand, withTemporaryDirectory } from './native/expoCli';
+import { runExpoCommand, runInTemporaryDirectory } from './native/expoCli';
 import { readTextFile } from './native/fileReaders';
 
 const PLATFORMS = ['android', 'ios'];
@@ -28,7 +28,7 @@ function checkBundle(outputDirectory: string, platform: string): void {
   console.log(`${platform} bundle: passed (${sources.length} modules, ${sizeMb} MB)`);
 }
 
-withTemporaryDirectory((outputDirectory) => {
+runInTemporaryDirectory((outputDirectory) => {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   runExpoCommand('expo', [
     'export',

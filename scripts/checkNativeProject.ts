@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { checkAndroidProject } from './native/androidProject';
 import { checkAutolinking } from './native/autolinking';
-import { PROJECT_ROOT, runExpoCommand, withTemporaryDirectory } from './native/expoCli';
+import { PROJECT_ROOT, runExpoCommand, runInTemporaryDirectory } from './native/expoCli';
 import { checkIosProject } from './native/iosProject';
 
 const PREBUILD_INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'src'];
@@ -39,7 +39,7 @@ function checkPrebuild(androidMapsKey: string | null, iosMapsKey: string | null)
     googleMapsPlatforms,
     [androidMapsKey && 'android', iosMapsKey && 'ios'].filter(Boolean),
   );
-  withTemporaryDirectory((projectDirectory) => {
+  runInTemporaryDirectory((projectDirectory) => {
     runPrebuild(projectDirectory, environment);
     checkAndroidProject(projectDirectory, androidMapsKey);
     checkIosProject(projectDirectory, iosMapsKey);

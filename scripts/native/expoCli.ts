@@ -32,7 +32,7 @@ export function runExpoCommand(
   });
 }
 
-export function withTemporaryDirectory(callback: (directory: string) => void): void {
+export function runInTemporaryDirectory(callback: (directory: string) => void): void {
   const directory = mkdtempSync(path.join(tmpdir(), 'amaina-'));
   try {
     callback(directory);

@@ -1,8 +1,8 @@
 import { Platform } from 'react-native';
 
-import { withTimeout } from './withTimeout';
 import type { StoreBillingModule, StorePurchase } from '../../modules/store-billing';
 import type { Billing, PurchaseOutcome, SubscriptionStatus } from '../core/billing';
+import { waitWithTimeout } from '../core/tasks';
 import { SECOND_MS } from '../domain/time';
 
 /** Applies to calls without a user interface, which must not stall start-up or a background run. */
@@ -37,12 +37,14 @@ export function createBilling(
   }
 
   async function reconcilePurchases(): Promise<StorePurchase[]> {
-    const purchases = await withTimeout(getStore().getPurchases(productId), STORE_TIMEOUT_MS);
+    const purchases = await waitWithTimeout(getStore().getPurchases(productId), STORE_TIMEOUT_MS);
     // A failed acknowledgement does not change what the user paid for; the next call retries it.
     await Promise.allSettled(
       purchases
         .filter(needsAcknowledgement)
-        .map(({ token }) => withTimeout(getStore().acknowledgePurchase(token), STORE_TIMEOUT_MS)),
+        .map(({ token }) =>
+          waitWithTimeout(getStore().acknowledgePurchase(token), STORE_TIMEOUT_MS),
+        ),
     );
     return purchases;
   }
@@ -72,7 +74,7 @@ export function createBilling(
 
     async getOffer() {
       try {
-        const price = await withTimeout(getStore().getPrice(productId), STORE_TIMEOUT_MS);
+        const price = await waitWithTimeout(getStore().getPrice(productId), STORE_TIMEOUT_MS);
         return price ? { price } : null;
       } catch {
         return null;

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 
-import { withTimeout } from './withTimeout';
 import type { LocationService } from '../core/device';
+import { waitWithTimeout } from '../core/tasks';
 import { MINUTE_MS, SECOND_MS } from '../domain/time';
 
 /** expo-location has no timeout option. */
@@ -13,7 +13,7 @@ async function findPosition(): Promise<Location.LocationObject | null> {
   try {
     // The default accuracy relies on Wi-Fi and cell towers, which are sparse on farmland.
     const fix = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High });
-    return await withTimeout(fix, FIX_TIMEOUT_MS);
+    return await waitWithTimeout(fix, FIX_TIMEOUT_MS);
   } catch {
     return Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS });
   }

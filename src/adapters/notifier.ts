@@ -23,7 +23,7 @@ const targetSchema: z.ZodType<NotificationTarget> = z.object({
 });
 
 /** `status`, unlike `granted`, also reflects Android's switch for all of an app's notifications. */
-function toPermission(
+function convertToPermission(
   response: Notifications.NotificationPermissionsStatus,
 ): NotificationPermission {
   return { isGranted: response.status === 'granted', canAskAgain: response.canAskAgain };
@@ -54,9 +54,10 @@ export function createNotifier(): Notifier {
       }
     },
 
-    getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+    getPermission: async () => convertToPermission(await Notifications.getPermissionsAsync()),
 
-    requestPermission: async () => toPermission(await Notifications.requestPermissionsAsync()),
+    requestPermission: async () =>
+      convertToPermission(await Notifications.requestPermissionsAsync()),
 
     async scheduleNotification({ id, channel, title, body, time, target }) {
       const isDue = time === null || time < Date.now() + MIN_TRIGGER_DELAY_MS;

@@ -3,7 +3,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { selectNextBatch } from './duePoints';
 import { refreshKp, refreshModelRuns } from './globalWeather';
 import type { Services } from '../core/services';
-import { createTaskQueue, waitAtMost } from '../core/tasks';
+import { createTaskQueue, waitWithTimeout } from '../core/tasks';
 import { getPointKey, type Coordinates } from '../domain/coordinates';
 import { findActiveField } from '../domain/field';
 import { isRefreshDue } from '../domain/freshness';
@@ -91,7 +91,7 @@ export function createRefresh(context: RefreshContext) {
 
   /** Plans a second time when `kpRefresh` changes the bins after KP_WAIT_MS. */
   async function sendAlerts(kpRefresh = Promise.resolve()): Promise<void> {
-    await waitAtMost(kpRefresh, KP_WAIT_MS);
+    await waitWithTimeout(kpRefresh, KP_WAIT_MS).catch(() => {});
     const plannedBins = stores.kpBins.getState();
     await alertScheduler.sendRefreshAlerts();
     void kpRefresh.then(async () => {

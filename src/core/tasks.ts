@@ -38,11 +38,13 @@ export async function mapInTimeSlices<Item, Result>(
   return results;
 }
 
-/** Waits for `promise`, but no longer than `timeoutMs`. */
-export async function waitAtMost(promise: Promise<unknown>, timeoutMs: number): Promise<void> {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise((resolve) => {
-    timer = setTimeout(resolve, timeoutMs);
+/** Settles as `promise` does, or rejects after `timeoutMs`. The operation itself is not cancelled. */
+export function waitWithTimeout<Result>(
+  promise: Promise<Result>,
+  timeoutMs: number,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`Timed out after ${timeoutMs} ms`)), timeoutMs);
+    promise.finally(() => clearTimeout(timer)).then(resolve, reject);
   });
-  await Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
 }

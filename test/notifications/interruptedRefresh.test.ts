@@ -40,7 +40,9 @@ async function killRefresh(operationLimit: number): Promise<TestRuntime | null> 
   return startRuntime(services);
 }
 
-async function forEachKill(checkRestart: (runtime: TestRuntime) => Promise<void>): Promise<void> {
+async function runWithEachKill(
+  checkRestart: (runtime: TestRuntime) => Promise<void>,
+): Promise<void> {
   for (let operationLimit = 0; ; operationLimit += 1) {
     const runtime = await killRefresh(operationLimit);
     if (!runtime) return expect(operationLimit).toBeGreaterThan(20);
@@ -50,7 +52,7 @@ async function forEachKill(checkRestart: (runtime: TestRuntime) => Promise<void>
 
 describe('a kill at each write or notifier call of a refresh', () => {
   it('loses no event, and delivers each under a single id', () =>
-    forEachKill(async ({ runBackgroundRefresh, stores, services, listScheduledMornings }) => {
+    runWithEachKill(async ({ runBackgroundRefresh, stores, services, listScheduledMornings }) => {
       await runBackgroundRefresh();
       const { history } = stores.alerts.getState();
       expect(history).toMatchObject(
@@ -66,7 +68,7 @@ describe('a kill at each write or notifier call of a refresh', () => {
     }));
 
   it('leaves no scheduled morning notice whose windows differ from the saved ones', () =>
-    forEachKill(async ({ stores, services }) => {
+    runWithEachKill(async ({ stores, services }) => {
       const [savedNotice] = (await stores.alerts.loadState()).scheduledMornings;
       const notification = services.notifier.scheduled.get(savedNotice!.id);
       const savedStart = savedNotice!.items[0]!.windows[0]!.start;

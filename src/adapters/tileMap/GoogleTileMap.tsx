@@ -3,7 +3,7 @@ import { Platform, StyleSheet } from 'react-native';
 import MapView, { type LatLng, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { toCoordinates, toNativeRegion } from './geometry';
+import { convertToCoordinates, convertToNativeRegion } from './geometry';
 import { IconMarker } from './IconMarker';
 import { LabelMarker } from './LabelMarker';
 import { DARK_MAP_STYLE, DEFAULT_MAP_STYLE } from './mapStyles';
@@ -40,7 +40,7 @@ function GoogleTileMap({
   const pendingRegionRef = useRef<MapRegion | null>(initialRegion);
 
   function moveCamera(region: MapRegion, durationMs: number) {
-    mapRef.current?.animateToRegion(toNativeRegion(region), durationMs);
+    mapRef.current?.animateToRegion(convertToNativeRegion(region), durationMs);
   }
 
   useImperativeHandle(ref, () => ({
@@ -58,7 +58,8 @@ function GoogleTileMap({
 
   function handlePress({ nativeEvent }: PressEvent) {
     // A marker's press event bubbles to the map.
-    if (nativeEvent.action !== 'marker-press') onPress(toCoordinates(nativeEvent.coordinate));
+    if (nativeEvent.action !== 'marker-press')
+      onPress(convertToCoordinates(nativeEvent.coordinate));
   }
 
   const isSatellite = mapType === 'satellite';
@@ -67,7 +68,7 @@ function GoogleTileMap({
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
-      initialRegion={toNativeRegion(initialRegion)}
+      initialRegion={convertToNativeRegion(initialRegion)}
       mapPadding={{ ...padding, left: 0, right: 0 }}
       mapType={isSatellite ? 'hybrid' : 'standard'}
       // Android reads userInterfaceStyle only on mount, so the theme is applied as a custom style.
@@ -81,7 +82,7 @@ function GoogleTileMap({
       onMapReady={handleMapReady}
       onPress={handlePress}
       onPoiClick={handlePress}
-      onLongPress={(event) => onLongPress?.(toCoordinates(event.nativeEvent.coordinate))}
+      onLongPress={(event) => onLongPress?.(convertToCoordinates(event.nativeEvent.coordinate))}
     >
       {polygons.map((polygon) => (
         <PolygonOverlay key={polygon.id} {...polygon} />

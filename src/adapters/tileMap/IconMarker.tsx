@@ -2,7 +2,7 @@ import { memo, useRef } from 'react';
 import { Image, type ImageRequireSource, Platform } from 'react-native';
 import { Marker, type MapMarker as NativeMarker } from 'react-native-maps';
 
-import { toCoordinates, toLatLng } from './geometry';
+import { convertToCoordinates, convertToLatLng } from './geometry';
 import type { MapMarker, MarkerIcon } from '../../core/baseMap';
 import type { Coordinates } from '../../domain/coordinates';
 
@@ -41,14 +41,14 @@ export const IconMarker = memo(function IconMarker({
   return (
     <Marker
       ref={markerRef}
-      coordinate={toLatLng({ lat, lon })}
+      coordinate={convertToLatLng({ lat, lon })}
       anchor={CENTER_ANCHOR}
       image={usesChildView ? undefined : source}
       tracksViewChanges={false}
       draggable={icon === 'vertex'}
       accessibilityLabel={accessibilityLabel}
       onPress={() => onPress(id)}
-      onDragEnd={(event) => onMove(id, toCoordinates(event.nativeEvent.coordinate))}
+      onDragEnd={(event) => onMove(id, convertToCoordinates(event.nativeEvent.coordinate))}
     >
       {usesChildView && <Image source={source} onLoad={() => markerRef.current?.redraw()} />}
     </Marker>

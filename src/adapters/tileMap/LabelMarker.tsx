@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Platform, Text, View } from 'react-native';
 import { Marker } from 'react-native-maps';
 
-import { toLatLng } from './geometry';
+import { convertToLatLng } from './geometry';
 import type { Coordinates } from '../../domain/coordinates';
 import { createStylesHook, useTheme } from '../../theme/ThemeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -34,7 +34,7 @@ export const LabelMarker = memo(function LabelMarker({
   return (
     <Marker
       key={`${theme.name}:${label}`}
-      coordinate={toLatLng({ lat, lon })}
+      coordinate={convertToLatLng({ lat, lon })}
       anchor={LEFT_ANCHOR}
       // Android stops tracking once the layout is stable; iOS would take a snapshot on every frame.
       tracksViewChanges={Platform.OS === 'android'}

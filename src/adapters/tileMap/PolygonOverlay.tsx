@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { Polygon } from 'react-native-maps';
 
-import { toLatLng } from './geometry';
+import { convertToLatLng } from './geometry';
 import type { MapPolygon } from '../../core/baseMap';
 
 /** Not tappable, because iOS reports a polygon's tap at 0, 0. The map receives the tap instead. */
@@ -11,7 +11,10 @@ export const PolygonOverlay = memo(function PolygonOverlay({
   strokeColor,
   strokeWidth,
 }: MapPolygon) {
-  const coordinates = useMemo(() => polygon.map(([lat, lon]) => toLatLng({ lat, lon })), [polygon]);
+  const coordinates = useMemo(
+    () => polygon.map(([lat, lon]) => convertToLatLng({ lat, lon })),
+    [polygon],
+  );
   return (
     <Polygon
       coordinates={coordinates}
