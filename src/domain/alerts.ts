@@ -63,7 +63,7 @@ export interface AlertState {
 
 const MAX_HISTORY_EVENT_COUNT = 300;
 /** One event can name every field, so the history is bounded by its items too. */
-const MAX_HISTORY_ITEM_COUNT = 3000;
+const MAX_HISTORY_ITEM_COUNT = 1000;
 
 export function getWindowState(window: AlertWindow, now: number): WindowState {
   if (window.isCancelled) return 'cancelled';

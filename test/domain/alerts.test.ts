@@ -19,7 +19,7 @@ describe('trimHistory', () => {
     expect(trimHistory(history)).toEqual(history.slice(0, 300));
   });
 
-  it('keeps no further event once 3,000 items are reached', () => {
-    expect(trimHistory(buildHistory(20, 200))).toHaveLength(15);
+  it('keeps no further event once 1,000 items are reached', () => {
+    expect(trimHistory(buildHistory(20, 200))).toHaveLength(5);
   });
 });
