@@ -2,6 +2,8 @@ import { expect } from '@playwright/test';
 
 import { test } from '../fixtures';
 
+const PNG_WIDTH_OFFSET = 16;
+
 test('a shared report is a PNG and enters the log of a new subscriber', async ({ app }) => {
   await app.openScenario('free');
   await app.openTab('tabs.Forecast');
@@ -16,6 +18,16 @@ test('a shared report is a PNG and enters the log of a new subscriber', async ({
 
   expect(image.subarray(1, 4).toString()).toBe('PNG');
   await expect(app.getText('Tuesday, January 12, 2027')).toBeVisible();
+});
+
+test('a shared report is 1080 pixels wide although its preview is scaled', async ({ app }) => {
+  await app.openScenario('free');
+  await app.openTab('tabs.Forecast');
+  await app.pressButton('report.title');
+
+  const image = await app.downloadFile(() => app.pressControl('button', 'WhatsApp'));
+
+  expect(image.readUInt32BE(PNG_WIDTH_OFFSET)).toBe(1080);
 });
 
 test('the log exports as CSV with its application record', async ({ app }) => {
