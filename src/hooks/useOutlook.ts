@@ -1,5 +1,7 @@
 import { useCurrentTime, useTierLimits } from './useStores';
 import { getColorAt, getHorizon, type EvaluatedForecast } from '../domain/evaluatedForecast';
+import { getLocalTime } from '../domain/localTime';
+import { MINUTE_MS } from '../domain/time';
 import { isWindowOpen, listWindowsInRange } from '../domain/windows';
 import { useI18n } from '../i18n/I18nContext';
 
@@ -12,7 +14,11 @@ export function useOutlook(forecast: EvaluatedForecast): string {
   const color = getColorAt(forecast, now);
 
   if (window && isWindowOpen(window, now)) {
-    return t('verdict.until', { time: formatDayTime(window.end, forecast.zone, now) });
+    // A midnight is named by the day that it ends: "until Sun 12:00 AM" reads as Sunday night.
+    if (window.end === getHorizon(forecast, now, 1).end) return t('verdict.untilMidnight');
+    const endsAtMidnight = getLocalTime(window.end, forecast.zone).localMinute === 0;
+    const endTime = endsAtMidnight ? window.end - MINUTE_MS : window.end;
+    return t('verdict.until', { time: formatDayTime(endTime, forecast.zone, now) });
   }
   if (color === 'green') return t('verdict.outsideWorkingHours');
   if (window) return t('verdict.opens', { time: formatDayTime(window.start, forecast.zone, now) });

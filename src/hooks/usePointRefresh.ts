@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useRuntime } from './useRuntime';
 import { useStatus, useTierLimits } from './useStores';
@@ -23,5 +24,14 @@ export function usePointRefresh(points: readonly Coordinates[]) {
     retry: false,
     gcTime: 0,
   });
-  return { hasFailed: isError && !isFetching, retryRefresh: () => void refetch() };
+  return useMemo(
+    () => ({
+      isRefreshing: isFetching,
+      hasFailed: isError && !isFetching,
+      retryRefresh: () => void refetch(),
+    }),
+    [isError, isFetching, refetch],
+  );
 }
+
+export type PointRefresh = ReturnType<typeof usePointRefresh>;

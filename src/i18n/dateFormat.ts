@@ -37,6 +37,12 @@ export function createDateFormatters(lang: Language, t: Translate) {
     return `${formatDate(getLocalDay(time, zone), t('time.shortDatePattern'))} ${formatTime(time, zone)}`;
   }
 
+  /** For a label under `localDay`: the weekday of a window that starts on another day. */
+  function formatStartPrefix(range: TimeRange, zone: TimeZone, localDay: number): string {
+    const startDay = getLocalDay(range.start, zone);
+    return startDay === localDay ? '' : `${formatDate(startDay, 'ddd')} `;
+  }
+
   return {
     formatTime,
     formatDateTime,
@@ -45,12 +51,10 @@ export function createDateFormatters(lang: Language, t: Translate) {
     formatWindow: (range: TimeRange, zone: TimeZone) => formatWindowRange(range, zone, clock),
     formatShortWindow: (range: TimeRange, zone: TimeZone) =>
       formatShortWindowRange(range, zone, clock),
-    /** The short label for use under `localDay`, with the weekday of a window that began earlier. */
-    formatWindowOfDay(range: TimeRange, zone: TimeZone, localDay: number): string {
-      const startDay = getLocalDay(range.start, zone);
-      const prefix = startDay === localDay ? '' : `${formatDate(startDay, 'ddd')} `;
-      return prefix + formatShortWindowRange(range, zone, clock);
-    },
+    formatWindowOfDay: (range: TimeRange, zone: TimeZone, localDay: number) =>
+      formatStartPrefix(range, zone, localDay) + formatShortWindowRange(range, zone, clock),
+    formatLongWindowOfDay: (range: TimeRange, zone: TimeZone, localDay: number) =>
+      formatStartPrefix(range, zone, localDay) + formatWindowRange(range, zone, clock),
     formatWeekday: (localDay: number) => formatDate(localDay, 'ddd'),
     formatLongDate: (localDay: number) => formatDate(localDay, t('time.longDatePattern')),
 

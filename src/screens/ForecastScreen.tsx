@@ -15,8 +15,9 @@ import type { TabScreenProps } from '../core/routes';
 import type { EvaluatedForecast } from '../domain/evaluatedForecast';
 import type { Field } from '../domain/field';
 import { getLocalDay, resolveLocalTime } from '../domain/localTime';
+import { useDaySelection } from '../hooks/useDaySelection';
 import { useFieldForecast } from '../hooks/useForecast';
-import { useDeferredActiveField, useCurrentTime, useTierLimits } from '../hooks/useStores';
+import { useDeferredActiveField, useCurrentTime } from '../hooks/useStores';
 import { useI18n } from '../i18n/I18nContext';
 
 type ForecastScreenProps = TabScreenProps<'Forecast'>;
@@ -29,22 +30,20 @@ function LoadedForecast({
 }: ForecastScreenProps & { field: Field; forecast: EvaluatedForecast }) {
   const { t } = useI18n();
   const now = useCurrentTime();
-  const { forecastDays } = useTierLimits();
   const { zone } = forecast;
   const today = getLocalDay(now, zone);
-  const requestedDay = getLocalDay(route.params?.time ?? now, zone);
-  const localDay = Math.min(Math.max(requestedDay, today), today + forecastDays - 1);
-
-  const tableDay = useDeferredValue(localDay);
 
   // Noon stays on the same date when the user switches to a field in another zone.
-  const selectDay = useCallback(
+  const setRequestedDay = useCallback(
     (day: number) =>
       navigation.setParams({
         time: resolveLocalTime({ localDay: day, localMinute: 12 * 60 }, zone),
       }),
     [navigation, zone],
   );
+  const requestedDay = getLocalDay(route.params?.time ?? now, zone);
+  const [localDay, selectDay] = useDaySelection(today, requestedDay, setRequestedDay);
+  const tableDay = useDeferredValue(localDay);
 
   const header = (
     <FieldHeader field={field} zone={zone}>

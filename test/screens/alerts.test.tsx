@@ -4,6 +4,7 @@ import { createSampleFields } from '../../dev/sampleFields';
 import {
   findControl,
   listControlNames,
+  openFieldEditor,
   openTab,
   pressButtons,
   pressControl,
@@ -59,6 +60,26 @@ describe('the history', () => {
 
     expect(screen.getByText('2 new windows')).toBeVisible();
     expect(screen.getByText(/^Notifications are off/)).toBeVisible();
+  });
+});
+
+describe('an announced window that has started', () => {
+  beforeEach(() => renderApp({ settings: { isPro: true }, weather: scriptWindows([7, 12]) }));
+
+  it('is marked as open', async () => {
+    await openTab('Alerts');
+
+    expect(screen.getByText('open now')).toBeVisible();
+  });
+
+  it('is not marked as open once an edit turns the hour red', async () => {
+    await openFieldEditor();
+    await pressControl('checkbox', 'East');
+    await pressButtons('Save');
+
+    await openTab('Alerts');
+
+    expect(screen.queryByText('open now')).toBeNull();
   });
 });
 

@@ -95,6 +95,17 @@ describe('the planner', () => {
     ]);
   });
 
+  it.each([
+    ['Close', 'Tomorrow'],
+    ['Subscribe', 'Tue 12'],
+  ])('after %s on the paywall of a locked day, shows %s', async (button, expectedDay) => {
+    await pressControl('radio', 'Tue 12');
+
+    await pressButtons(button);
+
+    expect(await findControl('radio', expectedDay)).toBeChecked();
+  });
+
   it('opens the forecast of a tapped field on the planned day', async () => {
     await pressButtons('Creek');
 

@@ -5,6 +5,7 @@ import {
   listControlNames,
   openTab,
   pressButtons,
+  pressControl,
   renderApp,
 } from '../support/renderApp';
 import { NORTH, RAIN, scriptWindows, type TestSetup } from '../support/testServices';
@@ -44,6 +45,15 @@ it('names the weekday of a best window that began the day before', async () => {
   await renderForecast({ weather: scriptWindows([22, 31]) });
 
   expect(listDayNames()[1]).toMatch(/^Tomorrow .* Sat 10 PM–7 AM \+1$/);
+});
+
+it('keeps the selected day when the paywall of a locked day is closed', async () => {
+  await renderForecast();
+  await pressControl('tab', 'Tomorrow');
+
+  await pressButtons('Tue 12', 'Close');
+
+  expect(await findControl('tab', 'Tomorrow')).toBeSelected();
 });
 
 it('flags heat stress for a backpack', async () => {

@@ -51,7 +51,7 @@ describe('the slider', () => {
 
     await dragSlider(2);
 
-    expect(screen.getByText('Pro plays 7 days, with 20 checkpoints')).toBeVisible();
+    expect(screen.getByText('Pro shows 7 days and 20 checkpoints')).toBeVisible();
   });
 
   it('advances 1 h every 0.7 s while playing', async () => {
@@ -96,6 +96,15 @@ describe('a tapped point', () => {
 
     expect(getPopover().getByText('Not suitable')).toBeVisible();
     expect(getPopover().getByText('Wind 27 km/h from W · gusts 27 km/h')).toBeVisible();
+  });
+
+  it('names the method and the hour of its verdict', async () => {
+    await renderMap();
+
+    await tapMap(DRY_POINT);
+    await dragSlider(0.5);
+
+    expect(getPopover().getByText('Ground boom · Sun 8:00 PM')).toBeVisible();
   });
 
   it('says that there is no data offline', async () => {

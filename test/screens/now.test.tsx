@@ -25,6 +25,15 @@ it('shows an open window and the one after it', async () => {
   expect(await findControl('button', /^Next suitable window.* 3:00 PM → 5:00 PM/)).toBeVisible();
 });
 
+it.each([
+  [11, '2 h left'],
+  [9, '36 min left'],
+])('at 08:24, gives a window that ends at %i:00 "%s"', async (endHour, expectedText) => {
+  await renderApp({ weather: scriptWindows([5, endHour]) });
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
 it('names each breach of the current hour with its value', async () => {
   await renderApp({ weather: () => ({ wind10: 19, gust: 36 }) });
 

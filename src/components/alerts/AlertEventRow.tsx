@@ -9,8 +9,11 @@ import {
   type AlertType,
   type AlertWindow,
 } from '../../domain/alerts';
-import { getLocalDay, type TimeZone } from '../../domain/localTime';
-import { useCurrentTime, useStatus } from '../../hooks/useStores';
+import type { Field } from '../../domain/field';
+import { getLocalDay } from '../../domain/localTime';
+import { isWindowOpen } from '../../domain/windows';
+import { useFieldForecast } from '../../hooks/useForecast';
+import { useCurrentTime, useFields, useStatus } from '../../hooks/useStores';
 import { useZoneSuffix } from '../../hooks/useZoneSuffix';
 import { useI18n } from '../../i18n/I18nContext';
 import { capitalizeText, joinParts } from '../../i18n/valueFormat';
@@ -37,23 +40,43 @@ interface AlertEventRowProps {
   onOpenForecast(fieldId: string, time: number): void;
 }
 
-function WindowLine({ window, zone }: { window: AlertWindow; zone: TimeZone }) {
+/** An edit or missing data ends a window with no cancellation, so the current verdict decides. */
+function OpenNowLabel({ field }: { field: Field }) {
+  const { t } = useI18n();
+  const now = useCurrentTime();
+  const isOpen = useFieldForecast(field)?.windows.some((window) => isWindowOpen(window, now));
+  return (
+    isOpen && (
+      <Text variant="small" color="greenText">
+        {t('alerts.states.open')}
+      </Text>
+    )
+  );
+}
+
+function WindowLine({ window, item: { fieldId, zone } }: { window: AlertWindow; item: AlertItem }) {
   const { t, formatWeekday, formatWindow, formatAgreement } = useI18n();
+  const field = useFields().find(({ id }) => id === fieldId);
   const state = getWindowState(window, useCurrentTime());
   const detail =
     state === 'forecast'
       ? window.agreement && formatAgreement(window.agreement)
-      : t(`alerts.states.${state}`);
+      : state !== 'open' && t(`alerts.states.${state}`);
   return (
     <View style={[layout.inlineRow, layout.wrap, styles.windowLine]}>
-      <Text variant="caption" style={state === 'cancelled' && styles.cancelled}>
+      <Text
+        variant="caption"
+        color={state === 'passed' ? 'textSubtle' : 'text'}
+        style={state === 'cancelled' && styles.cancelled}
+      >
         {`${capitalizeText(formatWeekday(getLocalDay(window.start, zone)))} ${formatWindow(window, zone)}`}
       </Text>
       {detail && (
-        <Text variant="small" color={state === 'open' ? 'greenText' : 'textSubtle'}>
+        <Text variant="small" color="textSubtle">
           {detail}
         </Text>
       )}
+      {state === 'open' && field && <OpenNowLabel field={field} />}
     </View>
   );
 }
@@ -76,7 +99,7 @@ function ItemRow({ item, event, onOpenForecast }: AlertEventRowProps & { item: A
           </Text>
         )}
         {windows.map((window) => (
-          <WindowLine key={window.start} window={window} zone={zone} />
+          <WindowLine key={window.start} window={window} item={item} />
         ))}
       </View>
       {fieldId !== null && <Icon name="chevron-forward" size={16} color="textSubtle" />}

@@ -9,12 +9,12 @@ import {
   type EvaluatedForecast,
 } from '../../domain/evaluatedForecast';
 import type { Field } from '../../domain/field';
-import { isStale } from '../../domain/freshness';
 import { computeHectares } from '../../domain/polygon';
 import { HOUR_MS } from '../../domain/time';
 import { listReasons } from '../../domain/verdict';
 import { useFieldForecast } from '../../hooks/useForecast';
 import { useOutlook } from '../../hooks/useOutlook';
+import { useStaleNote } from '../../hooks/useStaleNote';
 import { useCurrentTime, useProfile, useStatus } from '../../hooks/useStores';
 import { useZoneSuffix } from '../../hooks/useZoneSuffix';
 import { useI18n } from '../../i18n/I18nContext';
@@ -41,7 +41,7 @@ interface FieldCardProps {
 }
 
 function FieldOutlook({ forecast }: { forecast: EvaluatedForecast }) {
-  const { t, formatReasons, formatDayTime } = useI18n();
+  const { t, formatReasons } = useI18n();
   const now = useCurrentTime();
   const color = getColorAt(forecast, now);
   const reasons = listReasons(findHourAt(forecast, now)?.verdict.breaches ?? []);
@@ -49,8 +49,7 @@ function FieldOutlook({ forecast }: { forecast: EvaluatedForecast }) {
     capitalizeText(formatReasons(reasons.slice(0, 1))) || t(`verdict.${color}`),
     useOutlook(forecast),
     useZoneSuffix(forecast.zone),
-    isStale(forecast, now) &&
-      t('status.fetched', { time: formatDayTime(forecast.fetchedAt, forecast.zone, now) }),
+    useStaleNote(forecast),
   );
   return (
     <>

@@ -6,6 +6,7 @@ import { getColorAt } from '../../domain/evaluatedForecast';
 import type { Field } from '../../domain/field';
 import { useFieldForecast } from '../../hooks/useForecast';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useStaleNote } from '../../hooks/useStaleNote';
 import { useCurrentTime, useFields } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
 import { joinParts } from '../../i18n/valueFormat';
@@ -25,12 +26,14 @@ function FieldOption({
   onPress(): void;
 }) {
   const { t } = useI18n();
-  const color = getColorAt(useFieldForecast(field) ?? null, useCurrentTime());
+  const forecast = useFieldForecast(field) ?? null;
+  const color = getColorAt(forecast, useCurrentTime());
+  const staleNote = useStaleNote(forecast);
   return (
     <ChoiceRow
       leading={<FieldThumbnail polygon={field.polygon} tone={color} />}
       label={field.name}
-      description={joinParts(t(`verdict.${color}`), t(`methods.${field.methodId}.name`))}
+      description={joinParts(t(`verdict.${color}`), t(`methods.${field.methodId}.name`), staleNote)}
       isChecked={isActive}
       onPress={onPress}
     />

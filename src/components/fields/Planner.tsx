@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { PlannerRow, type PlannerEntry } from './PlannerRow';
 import { findRainStart } from '../../domain/evaluatedForecast';
 import type { Field } from '../../domain/field';
-import { getDayRange, getLocalDay } from '../../domain/localTime';
+import { getDayRange, getLocalDay, getUtcOffsetMinutes } from '../../domain/localTime';
 import { compareDayPlans, planDay } from '../../domain/planner';
 import { TIER_LIMITS } from '../../domain/tiers';
+import { useDaySelection } from '../../hooks/useDaySelection';
 import { useFieldForecast, useFieldForecasts } from '../../hooks/useForecast';
 import { useOpenForecast } from '../../hooks/useOpenForecast';
 import { useCurrentTime, useFields, useStatus, useTierLimits } from '../../hooks/useStores';
@@ -15,7 +15,7 @@ import { useI18n } from '../../i18n/I18nContext';
 import { capitalizeText } from '../../i18n/valueFormat';
 import { GAP, SPACING } from '../../theme/tokens';
 import { DataCredit } from '../forecast/DataCredit';
-import { ForecastBanner } from '../forecast/ForecastBanner';
+import { OldestForecastBanner } from '../forecast/ForecastBanner';
 import { HourAxis } from '../forecast/HourAxis';
 import { PullToRefresh } from '../forecast/PullToRefresh';
 import { Banner } from '../ui/Banner';
@@ -23,6 +23,7 @@ import { CardSegment } from '../ui/CardSegment';
 import { ChipBar } from '../ui/ChipBar';
 import { layout } from '../ui/layout';
 import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 
 function DayChips({
   today,
@@ -34,7 +35,6 @@ function DayChips({
   onChange(localDay: number): void;
 }) {
   const { t, formatDayName } = useI18n();
-  const navigation = useNavigation();
   const { forecastDays } = useTierLimits();
   const isLocked = (day: number) => day >= today + forecastDays;
   const days = Array.from(
@@ -50,26 +50,22 @@ function DayChips({
         icon: isLocked(day) ? ('lock-closed' as const) : undefined,
       }))}
       value={localDay}
-      onChange={(day) => {
-        onChange(day);
-        if (isLocked(day)) navigation.navigate('Paywall', { feature: 'forecastDays' });
-      }}
+      onChange={onChange}
     />
   );
 }
 
 /** Every field against the hours of one day, on the active field's clock. */
 export function Planner({ activeField }: { activeField: Field }) {
-  const { t, formatTime } = useI18n();
+  const { t, formatTime, formatZone } = useI18n();
   const openForecast = useOpenForecast();
   const now = useCurrentTime();
-  const { forecastDays } = useTierLimits();
   const deviceZone = useStatus('deviceZone');
   const zone = useFieldForecast(activeField)?.zone ?? deviceZone;
   const forecasts = useFieldForecasts(useFields());
   const today = getLocalDay(now, zone);
   const [requestedDay, setRequestedDay] = useState(today);
-  const localDay = Math.min(Math.max(requestedDay, today), today + forecastDays - 1);
+  const [localDay, selectDay] = useDaySelection(today, requestedDay, setRequestedDay);
   const dayRange = useMemo(() => getDayRange(localDay, zone), [localDay, zone]);
 
   const remainingRange = { start: Math.max(dayRange.start, now), end: dayRange.end };
@@ -85,8 +81,8 @@ export function Planner({ activeField }: { activeField: Field }) {
   const rainStarts = loadedForecasts.flatMap(
     (forecast) => findRainStart(forecast, remainingRange) ?? [],
   );
-  const [oldestForecast] = loadedForecasts.sort(
-    (first, second) => first.fetchedAt - second.fetchedAt,
+  const hasOtherZone = loadedForecasts.some(
+    (forecast) => getUtcOffsetMinutes(now, forecast.zone) !== getUtcOffsetMinutes(now, deviceZone),
   );
 
   const footer = (
@@ -107,10 +103,15 @@ export function Planner({ activeField }: { activeField: Field }) {
   return (
     <>
       <View style={[layout.stack, styles.header]}>
-        <DayChips today={today} localDay={localDay} onChange={setRequestedDay} />
-        {oldestForecast && <ForecastBanner forecast={oldestForecast} />}
+        <DayChips today={today} localDay={localDay} onChange={selectDay} />
+        <OldestForecastBanner forecasts={forecasts} />
         <CardSegment isFirst>
           <View style={styles.axis}>
+            {hasOtherZone && (
+              <Text variant="small" color="textSubtle">
+                {formatZone(dayRange.start, zone)}
+              </Text>
+            )}
             <HourAxis range={dayRange} zone={zone} />
           </View>
         </CardSegment>
@@ -123,6 +124,7 @@ export function Planner({ activeField }: { activeField: Field }) {
             {...item}
             dayRange={dayRange}
             pastFraction={pastFraction}
+            showsZone={hasOtherZone}
             isLast={index === entries.length - 1}
             onPress={openForecast}
           />
@@ -146,7 +148,7 @@ export function Planner({ activeField }: { activeField: Field }) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SPACING.md, paddingTop: SPACING.xs },
-  axis: { paddingVertical: 10 },
+  axis: { gap: SPACING.xs, paddingVertical: 10 },
   list: { paddingHorizontal: SPACING.md },
   footer: { marginVertical: GAP },
 });

@@ -7,8 +7,8 @@ import { getLocalDay } from '../../domain/localTime';
 import type { DayPlan } from '../../domain/planner';
 import type { TimeRange } from '../../domain/time';
 import type { VerdictColor } from '../../domain/verdict';
-import { useZoneSuffix } from '../../hooks/useZoneSuffix';
 import { useI18n } from '../../i18n/I18nContext';
+import { formatUtcOffset } from '../../i18n/timeFormat';
 import type { Translate } from '../../i18n/translate';
 import { joinParts } from '../../i18n/valueFormat';
 import { useTheme } from '../../theme/ThemeContext';
@@ -29,6 +29,7 @@ interface PlannerRowProps extends PlannerEntry {
   dayRange: TimeRange;
   /** The part of the day that has passed, which is dimmed. */
   pastFraction: number;
+  showsZone: boolean;
   isLast: boolean;
   onPress(fieldId: string, time: number): void;
 }
@@ -49,12 +50,13 @@ export const PlannerRow = memo(function PlannerRow({
   plan,
   dayRange,
   pastFraction,
+  showsZone,
   isLast,
   onPress,
 }: PlannerRowProps) {
   const { t, formatWindowOfDay } = useI18n();
   const { surface } = useTheme().colors;
-  const zoneSuffix = useZoneSuffix(forecast?.zone);
+  const zoneSuffix = showsZone && forecast && formatUtcOffset(dayRange.start, forecast.zone);
   const { jobHours } = field.conditions;
   const colors = listColors(forecast, dayRange);
   const emptyText = t(

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -87,16 +86,9 @@ const DayCard = memo(function DayCard({
 export function DayStrip({ selectedDay, ...cardProps }: DayStripProps) {
   const styles = useStyles();
   const { t, formatDayName } = useI18n();
-  const navigation = useNavigation();
   const { forecastDays } = useTierLimits();
   const scrollRef = useRef<ScrollView>(null);
   const { today, onSelect } = cardProps;
-
-  /** The selection is clamped to the tier's days, and takes effect if the user upgrades. */
-  function requestLockedDay() {
-    onSelect(today + forecastDays);
-    navigation.navigate('Paywall', { feature: 'forecastDays' });
-  }
 
   const revealCard = useCallback(
     (cardX: number) =>
@@ -122,7 +114,11 @@ export function DayStrip({ selectedDay, ...cardProps }: DayStripProps) {
         />
       ))}
       {forecastDays < TIER_LIMITS.pro.forecastDays && (
-        <SelectableCard isSelected={false} onPress={requestLockedDay} style={styles.card}>
+        <SelectableCard
+          isSelected={false}
+          onPress={() => onSelect(today + forecastDays)}
+          style={styles.card}
+        >
           <Text variant="label" isSingleLine>
             {capitalizeText(formatDayName(today + forecastDays, today))}
           </Text>

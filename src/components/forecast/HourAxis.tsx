@@ -1,27 +1,19 @@
-import { View } from 'react-native';
-
-import { getLocalTime, type TimeZone } from '../../domain/localTime';
-import { HOUR_MS, type TimeRange } from '../../domain/time';
+import { TimeAxis } from './TimeAxis';
+import { getLocalDay, resolveLocalTime, type TimeZone } from '../../domain/localTime';
+import { MINUTES_PER_DAY, type TimeRange } from '../../domain/time';
 import { useI18n } from '../../i18n/I18nContext';
-import { layout } from '../ui/layout';
-import { Text } from '../ui/Text';
 
-const TICK_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
+const SEGMENT_MINUTES = 6 * 60;
 
-/** Evenly spaced hour labels for a day, which can be 23 or 25 hours long. */
+/** The hour labels of the local day `range`, which can be 23 or 25 hours long. */
 export function HourAxis({ range, zone }: { range: TimeRange; zone: TimeZone }) {
   const { formatHour } = useI18n();
-  const hourCount = (range.end - range.start) / HOUR_MS;
-  return (
-    <View aria-hidden style={layout.spreadRow}>
-      {TICK_FRACTIONS.map((fraction) => {
-        const time = range.start + Math.round(fraction * hourCount) * HOUR_MS;
-        return (
-          <Text key={fraction} variant="small" color="textSubtle" isSingleLine>
-            {formatHour(getLocalTime(time, zone).localMinute)}
-          </Text>
-        );
-      })}
-    </View>
-  );
+  const localDay = getLocalDay(range.start, zone);
+  const resolveTime = (localMinute: number) => resolveLocalTime({ localDay, localMinute }, zone);
+  const segments = Array.from({ length: MINUTES_PER_DAY / SEGMENT_MINUTES }, (_, index) => {
+    const startMinute = index * SEGMENT_MINUTES;
+    const durationMs = resolveTime(startMinute + SEGMENT_MINUTES) - resolveTime(startMinute);
+    return { label: formatHour(startMinute), fraction: durationMs / (range.end - range.start) };
+  });
+  return <TimeAxis segments={segments} />;
 }

@@ -6,7 +6,7 @@ import type { LogEntry } from '../../domain/report';
 import { useLogEntries } from '../../hooks/useLog';
 import { useTierLimits } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
-import { joinParts } from '../../i18n/valueFormat';
+import { joinParts, preventWrapping } from '../../i18n/valueFormat';
 import { GAP } from '../../theme/tokens';
 import { DataCredit } from '../forecast/DataCredit';
 import { Button } from '../ui/Button';
@@ -26,7 +26,7 @@ const LogEntryRow = memo(function LogEntryRow({ entry }: { entry: LogEntry }) {
   const { t, formatWindowOfDay, formatDateTime } = useI18n();
   const navigation = useNavigation();
   const windowsText = entry.windows
-    .map((window) => formatWindowOfDay(window, entry.zone, entry.localDay))
+    .map((window) => preventWrapping(formatWindowOfDay(window, entry.zone, entry.localDay)))
     .join(', ');
   const remarks = joinParts(entry.application.product, entry.note);
   return (

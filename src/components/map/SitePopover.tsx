@@ -2,15 +2,16 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { MapSite } from './mapSites';
 import { SiteActions } from './SiteActions';
-import { findHourAt, type EvaluatedForecast } from '../../domain/evaluatedForecast';
-import { isStale } from '../../domain/freshness';
+import { findHourAt, getHourStart, type EvaluatedForecast } from '../../domain/evaluatedForecast';
 import { METHODS } from '../../domain/methods';
 import { listReasons } from '../../domain/verdict';
 import { useFieldForecast } from '../../hooks/useForecast';
 import { usePointRefresh } from '../../hooks/usePointRefresh';
+import { useStaleNote } from '../../hooks/useStaleNote';
 import { useCurrentTime, useStatus } from '../../hooks/useStores';
+import { useZoneSuffix } from '../../hooks/useZoneSuffix';
 import { useI18n } from '../../i18n/I18nContext';
-import { capitalizeText } from '../../i18n/valueFormat';
+import { capitalizeText, joinParts } from '../../i18n/valueFormat';
 import { useTheme } from '../../theme/ThemeContext';
 import { GAP, SPACING, VERDICT_TOKENS } from '../../theme/tokens';
 import { Button } from '../ui/Button';
@@ -29,7 +30,8 @@ interface SitePopoverProps {
 
 function SiteVerdict({ forecast, time }: { forecast: EvaluatedForecast; time: number }) {
   const { t, formatWind, formatReasons, formatDayTime } = useI18n();
-  const now = useCurrentTime();
+  const hourText = formatDayTime(getHourStart(forecast, time), forecast.zone, useCurrentTime());
+  const staleNote = useStaleNote(forecast);
   const evaluatedHour = findHourAt(forecast, time);
   const color = evaluatedHour?.verdict.color ?? 'grey';
   const reasons = listReasons(evaluatedHour?.verdict.breaches ?? []);
@@ -56,11 +58,16 @@ function SiteVerdict({ forecast, time }: { forecast: EvaluatedForecast; time: nu
           })}
         </Text>
       )}
-      {isStale(forecast, now) && (
+      <Text variant="caption" color="textSubtle">
+        {joinParts(
+          t(`methods.${forecast.rules.methodId}.name`),
+          hourText,
+          useZoneSuffix(forecast.zone),
+        )}
+      </Text>
+      {staleNote && (
         <Text variant="caption" color="amberText">
-          {capitalizeText(
-            t('status.fetched', { time: formatDayTime(forecast.fetchedAt, forecast.zone, now) }),
-          )}
+          {capitalizeText(staleNote)}
         </Text>
       )}
     </>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TimeSlider } from './TimeSlider';
 import { listColors, type EvaluatedForecast } from '../../domain/evaluatedForecast';
@@ -12,9 +12,9 @@ import type { useTimeLapse } from '../../hooks/useTimeLapse';
 import { useZoneSuffix } from '../../hooks/useZoneSuffix';
 import { useI18n } from '../../i18n/I18nContext';
 import { capitalizeText, joinParts } from '../../i18n/valueFormat';
-import { createStylesHook } from '../../theme/ThemeContext';
 import { GAP, SPACING } from '../../theme/tokens';
 import { DataCredit } from '../forecast/DataCredit';
+import { TimeAxis } from '../forecast/TimeAxis';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -35,29 +35,16 @@ interface TimeLapseCardProps {
 const MIN_LABELLED_FRACTION = 0.12;
 
 const DayMarks = memo(function DayMarks({ range, zone }: { range: TimeRange; zone: TimeZone }) {
-  const styles = useStyles();
   const { formatWeekday } = useI18n();
   const firstDay = getLocalDay(range.start, zone);
   const dayCount = getLocalDay(range.end - 1, zone) - firstDay + 1;
-  return (
-    <View aria-hidden style={styles.marks}>
-      {Array.from({ length: dayCount }, (_, dayOffset) => {
-        const localDay = firstDay + dayOffset;
-        const fraction =
-          getOverlapMs(getDayRange(localDay, zone), range) / (range.end - range.start);
-        return (
-          <View
-            key={localDay}
-            style={[{ width: `${fraction * 100}%` }, dayOffset > 0 && styles.midnight]}
-          >
-            <Text variant="small" color="textSubtle" isFitted>
-              {fraction < MIN_LABELLED_FRACTION ? '' : capitalizeText(formatWeekday(localDay))}
-            </Text>
-          </View>
-        );
-      })}
-    </View>
-  );
+  const segments = Array.from({ length: dayCount }, (_, dayOffset) => {
+    const localDay = firstDay + dayOffset;
+    const fraction = getOverlapMs(getDayRange(localDay, zone), range) / (range.end - range.start);
+    const label = fraction < MIN_LABELLED_FRACTION ? '' : capitalizeText(formatWeekday(localDay));
+    return { label, fraction };
+  });
+  return <TimeAxis segments={segments} />;
 });
 
 export function TimeLapseCard({
@@ -67,7 +54,6 @@ export function TimeLapseCard({
   timeLapse,
   summary,
 }: TimeLapseCardProps) {
-  const styles = useStyles();
   const { t, formatDayName, formatTime } = useI18n();
   const navigation = useNavigation();
   const { mapHours } = useTierLimits();
@@ -127,8 +113,6 @@ export function TimeLapseCard({
   );
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: GAP, paddingBottom: SPACING.sm },
-  marks: { flexDirection: 'row' },
-  midnight: { paddingLeft: 3, borderLeftWidth: 1, borderLeftColor: colors.greyFill },
-}));
+});

@@ -22,7 +22,7 @@ import { useI18n } from '../../i18n/I18nContext';
 import { formatCoordinates } from '../../i18n/valueFormat';
 import { useTheme } from '../../theme/ThemeContext';
 import { GAP, MIN_TOUCH_SIZE, SPACING } from '../../theme/tokens';
-import { ForecastBanner } from '../forecast/ForecastBanner';
+import { OldestForecastBanner } from '../forecast/ForecastBanner';
 import { layout } from '../ui/layout';
 
 interface TimeLapseMapProps extends MapSites {
@@ -50,6 +50,7 @@ export const TimeLapseMap = memo(function TimeLapseMap({
   sites,
   sensitiveArcs,
   forecasts,
+  checkpointRefresh,
 }: TimeLapseMapProps) {
   const { t } = useI18n();
   const { colors } = useTheme();
@@ -64,8 +65,10 @@ export const TimeLapseMap = memo(function TimeLapseMap({
 
   useEffect(() => mapRef.current?.showRegion(getSurroundingRegion(activeField)), [activeField]);
 
-  const startTime = getHourStart(activeForecast ?? { startTime: 0 }, useCurrentTime());
-  const time = startTime + timeLapse.hourOffset * HOUR_MS;
+  const now = useCurrentTime();
+  const startTime = getHourStart(activeForecast ?? { startTime: 0 }, now);
+  // For a site whose hours start on the half hour, `startTime` can be in an hour that has ended.
+  const time = now + timeLapse.hourOffset * HOUR_MS;
   const getSiteColor = (site: MapSite) => getColorAt(forecasts.get(site) ?? null, time);
   const fieldSites = sites.filter((site) => site.kind === 'field');
   const greenCount = fieldSites.filter((site) => getSiteColor(site) === 'green').length;
@@ -115,7 +118,7 @@ export const TimeLapseMap = memo(function TimeLapseMap({
             <FieldChip field={activeField} />
             {activeForecast && <WindChip forecast={activeForecast} time={time} />}
           </View>
-          {activeForecast && <ForecastBanner forecast={activeForecast} />}
+          <OldestForecastBanner forecasts={forecasts} pointRefresh={checkpointRefresh} />
           {selectedSite && (
             <SitePopover site={selectedSite} time={time} onClose={() => setSelection(null)} />
           )}

@@ -25,7 +25,7 @@ export function useMapSites(activeField: Field) {
   const fieldSites = useMemo(() => listFieldSites(fields, activeField), [fields, activeField]);
   const sites = useMemo(() => [...fieldSites, ...checkpointSites], [fieldSites, checkpointSites]);
   const sensitiveArcs = useMemo(() => listSensitiveArcs(fields, colors), [fields, colors]);
-  usePointRefresh(checkpointSites);
+  const checkpointRefresh = usePointRefresh(checkpointSites);
 
   // Separately, so that the fields, which a refresh has already evaluated, wait for no checkpoint.
   const fieldForecasts = useFieldForecasts(fieldSites);
@@ -35,7 +35,7 @@ export function useMapSites(activeField: Field) {
     [fieldForecasts, checkpointForecasts],
   );
 
-  return { sites, sensitiveArcs, forecasts };
+  return { sites, sensitiveArcs, forecasts, checkpointRefresh };
 }
 
 export type MapSites = ReturnType<typeof useMapSites>;

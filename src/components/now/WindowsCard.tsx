@@ -11,9 +11,12 @@ import { listFeaturedWindows, type FeaturedWindow } from '../../domain/featuredW
 import { getLocalDay } from '../../domain/localTime';
 import { isNight } from '../../domain/meteorology';
 import { getModelAgreement } from '../../domain/modelAgreement';
+import { MINUTE_MS } from '../../domain/time';
 import { findMostFrequentReason } from '../../domain/verdict';
+import type { SuitableWindow } from '../../domain/windows';
 import { useCurrentTime, useTierLimits } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
+import type { Translate } from '../../i18n/translate';
 import { capitalizeText, joinParts } from '../../i18n/valueFormat';
 import { SPACING } from '../../theme/tokens';
 import type { IconName } from '../ui/Icon';
@@ -37,6 +40,17 @@ function getWindowIcon(forecast: EvaluatedForecast, { window, roles }: FeaturedW
   return firstHour && isNight(firstHour.sunElevationDeg) ? 'moon' : 'sunny';
 }
 
+/** Once `window` is open, the time that is left of it, rounded down. */
+function formatWindowLength(window: SuitableWindow, now: number, t: Translate): string {
+  if (window.start > now) return t('time.hours', { count: window.hourCount });
+  const minuteCount = Math.ceil((window.end - now) / MINUTE_MS);
+  const duration =
+    minuteCount < 60
+      ? t('time.minutes', { count: minuteCount })
+      : t('time.hours', { count: Math.floor(minuteCount / 60) });
+  return t('now.timeLeft', { duration });
+}
+
 function WindowRow({
   forecast,
   featured,
@@ -52,27 +66,42 @@ function WindowRow({
 
   const today = getLocalDay(now, zone);
   const startDay = getLocalDay(window.start, zone);
+  const day = formatDayName(startDay, today);
   const isDayImplied =
     roles.includes('open') ||
     roles.includes('todayBest') ||
     (roles.includes('tomorrowBest') && startDay === today + 1);
-  const label = joinParts(
-    ...roles.map((role) => t(`now.roles.${role}`)),
-    !isDayImplied && t('now.starts', { day: formatDayName(startDay, today) }),
+  const label = capitalizeText(
+    joinParts(
+      ...roles.map((role) => t(`now.roles.${role}`)),
+      startDay < today && t('now.started', { day }),
+      !isDayImplied && t('now.starts', { day }),
+    ),
   );
 
+  const rangeText = formatWindow(window, zone);
+  const lengthText = formatWindowLength(window, now, t);
+  const rainText = rainStart !== null && t('now.rainAfter', { time: formatTime(rainStart, zone) });
+  const spokenLabel = [label, rangeText, lengthText, formatAgreement(agreement), rainText]
+    .filter(Boolean)
+    .join(' ');
+
   return (
-    <Touchable onPress={() => onPress(remainingRange.start)} style={[layout.row, styles.row]}>
+    <Touchable
+      aria-label={spokenLabel}
+      onPress={() => onPress(remainingRange.start)}
+      style={[layout.row, styles.row]}
+    >
       <IconTile icon={getWindowIcon(forecast, featured)} tone="green" />
       <View style={layout.fill}>
         <View style={layout.spreadRow}>
           <Text variant="small" color="textSubtle" style={layout.shrink}>
-            {capitalizeText(label)}
+            {label}
           </Text>
-          <Pill tone="green" label={t('time.hours', { count: window.hourCount })} />
+          <Pill tone="green" label={lengthText} />
         </View>
         <Text variant="heading" style={styles.range}>
-          {formatWindow(window, zone)}
+          {rangeText}
         </Text>
         <View style={[layout.tightRow, layout.wrap, styles.notes]}>
           <Text
@@ -81,9 +110,9 @@ function WindowRow({
           >
             {formatAgreement(agreement)}
           </Text>
-          {rainStart !== null && (
+          {rainText && (
             <Text variant="small" color="amberText">
-              {t('now.rainAfter', { time: formatTime(rainStart, zone) })}
+              {rainText}
             </Text>
           )}
         </View>

@@ -23,22 +23,16 @@ export interface ReportCardProps {
 const MemoizedReportTable = memo(ReportTable);
 
 function ReportWindows({ windows, zone, localDay }: DayReport) {
-  const { t, formatWindow, formatAgreement } = useI18n();
+  const { t, formatLongWindowOfDay, formatAgreement } = useI18n();
   if (windows.length === 0) return <ReportText variant="label">{t('report.noWindow')}</ReportText>;
-  const dayStart = getDayRange(localDay, zone).start;
   return (
     <View style={[layout.tightRow, layout.wrap]}>
       {windows.map((window) => (
         <View key={window.start} style={styles.window}>
           <ReportText variant="label" color="greenText">
-            {formatWindow(window, zone)}
+            {capitalizeText(formatLongWindowOfDay(window, zone, localDay))}
           </ReportText>
-          <ReportText color="greenText">
-            {joinParts(
-              window.start < dayStart && t('report.fromPreviousDay'),
-              formatAgreement(window),
-            )}
-          </ReportText>
+          <ReportText color="greenText">{formatAgreement(window)}</ReportText>
         </View>
       ))}
     </View>

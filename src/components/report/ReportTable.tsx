@@ -20,7 +20,7 @@ export function ReportTable({ rows, rules }: Pick<DayReport, 'rows' | 'rules'>) 
   const columns: { metric: Metric; title: string; width: number }[] = [
     { metric: windMetric, title: t(`table.${windMetric}`), width: 42 },
     { metric: 'gust', title: capitalizeText(t('table.gust')), width: 42 },
-    { metric: 'deltaT', title: 'ΔT', width: 32 },
+    { metric: 'deltaT', title: 'ΔT', width: 36 },
     { metric: 'inversionStrength', title: capitalizeText(t('table.inversion')), width: 28 },
     { metric: 'rainMm', title: t('table.rain'), width: 39 },
     { metric: 'kp', title: 'Kp', width: 20 },

@@ -69,6 +69,7 @@ export const es: Messages = {
     red: 'No apto',
     grey: 'No disponible',
     until: 'hasta %{time}',
+    untilMidnight: 'hasta medianoche',
     opens: 'abre %{time}',
     outsideWorkingHours: 'fuera del horario de trabajo',
     noWindowAhead: 'sin ventana a la vista',
@@ -95,7 +96,7 @@ export const es: Messages = {
   },
   metrics: {
     wind10: { label: 'Viento', name: 'viento', value: '%{value}' },
-    wind120: { label: 'Viento 120 m', name: 'viento a 120 m', value: '%{value} a 120 m' },
+    wind120: { label: 'Viento 120 m', name: 'viento a 120 m', value: '%{value} a 120\u00A0m' },
     gust: { label: 'Ráfagas', name: 'ráfagas', value: '%{value}' },
     dirDeg: { label: 'Dirección', name: 'dirección del viento', value: 'hacia el %{value}' },
     t2: { label: 'Temperatura', name: 'temperatura', value: '%{value}' },
@@ -105,7 +106,7 @@ export const es: Messages = {
     inversionStrength: {
       label: 'Inversión',
       name: 'temperatura a 80 m',
-      value: '%{value} más a 80 m',
+      value: '%{value} más a 80\u00A0m',
     },
     rainMm: { label: 'Lluvia', name: 'lluvia', value: '%{value}' },
     rainProb: {
@@ -268,6 +269,8 @@ export const es: Messages = {
       tomorrowBest: 'la mejor de mañana',
     },
     starts: 'empieza %{day}',
+    started: 'desde %{day}',
+    timeLeft: '%{duration} más',
     rainAfter: 'Luego llueve: %{time}',
     noWindow: 'Sin ventana apta en %{days} días',
     mainReason: 'Motivo más frecuente: %{reason}',
@@ -333,8 +336,7 @@ export const es: Messages = {
     search: 'Buscar lotes',
     noForecast: 'Aún sin pronóstico',
     deleteTitle: '¿Eliminar %{name}?',
-    deleteMessage:
-      'También se eliminan sus ventanas y alertas. Las entradas de la bitácora se conservan.',
+    deleteMessage: 'No tendrá más alertas. El historial y la bitácora se conservan.',
     emptyTitle: 'Aún no tienes lotes',
     emptyMessage: 'Agrega un lote para ver, hora por hora, cuándo puedes salir.',
     noMatchTitle: 'Ningún lote con ese nombre',
@@ -441,6 +443,7 @@ export const es: Messages = {
   },
   validation: {
     nameRequired: 'Escribe un nombre.',
+    nameInUse: 'Otro perfil ya tiene este nombre.',
     tooLong: 'Usa como máximo %{max} caracteres.',
     number: 'Escribe un número.',
     ambiguousNumber: 'Escríbelo sin separador de miles y con dos decimales como máximo.',
@@ -516,7 +519,6 @@ export const es: Messages = {
     notePlaceholder: 'Opcional, aparece en el reporte',
     reasons: 'Motivos',
     noWindow: 'Sin ventana apta este día',
-    fromPreviousDay: 'Empezó antes de este día',
     logged: 'Guardado en la bitácora',
   },
   log: {
@@ -577,7 +579,7 @@ export const es: Messages = {
     totalRain: 'Lluvia prevista',
   },
   paywall: {
-    headline: 'Planifica 14 días.\nGana más ventanas.',
+    headline: 'Planifica 14 días.\nAnticípate al clima.',
     features: {
       forecastDays: 'Pronóstico por hora',
       mapHours: 'Mapa animado',
@@ -683,6 +685,7 @@ export const es: Messages = {
       'Sin cuenta. Tus lotes quedan en este teléfono y el servicio meteorológico solo recibe una posición redondeada a cerca de 1 km.',
     placeManually: 'Prefiero marcarlo en el mapa',
     pinTitle: 'Toca el mapa para marcarlo',
+    pinPlacedTitle: '¿El marcador está en tu lote?',
     finish: 'Guardar y ver el resultado',
   },
   settings: {

@@ -13,7 +13,7 @@ export const pt: Messages = {
     free: 'Grátis',
     ok: 'OK',
     pro: 'Pro',
-    retry: 'Repetir',
+    retry: 'Tentar de novo',
     save: 'Salvar',
     seePro: 'Ver o Pro',
     yes: 'Sim',
@@ -69,6 +69,7 @@ export const pt: Messages = {
     red: 'Desfavorável',
     grey: 'Indisponível',
     until: 'até %{time}',
+    untilMidnight: 'até meia-noite',
     opens: 'abre %{time}',
     outsideWorkingHours: 'fora do horário de trabalho',
     noWindowAhead: 'sem janela à vista',
@@ -95,7 +96,7 @@ export const pt: Messages = {
   },
   metrics: {
     wind10: { label: 'Vento', name: 'vento', value: '%{value}' },
-    wind120: { label: 'Vento 120 m', name: 'vento a 120 m', value: '%{value} a 120 m' },
+    wind120: { label: 'Vento 120 m', name: 'vento a 120 m', value: '%{value} a 120\u00A0m' },
     gust: { label: 'Rajadas', name: 'rajadas', value: '%{value}' },
     dirDeg: { label: 'Direção', name: 'direção do vento', value: 'para %{value}' },
     t2: { label: 'Temperatura', name: 'temperatura', value: '%{value}' },
@@ -105,7 +106,7 @@ export const pt: Messages = {
     inversionStrength: {
       label: 'Inversão',
       name: 'temperatura a 80 m',
-      value: '%{value} a mais a 80 m',
+      value: '%{value} a mais a 80\u00A0m',
     },
     rainMm: { label: 'Chuva', name: 'chuva', value: '%{value}' },
     rainProb: { label: 'Chance de chuva', name: 'chance de chuva', value: '%{value} de chance' },
@@ -263,6 +264,8 @@ export const pt: Messages = {
       tomorrowBest: 'a melhor de amanhã',
     },
     starts: 'começa %{day}',
+    started: 'desde %{day}',
+    timeLeft: 'mais %{duration}',
     rainAfter: 'Depois chove: %{time}',
     noWindow: 'Sem janela favorável em %{days} dias',
     mainReason: 'Motivo mais frequente: %{reason}',
@@ -327,7 +330,7 @@ export const pt: Messages = {
     search: 'Buscar talhões',
     noForecast: 'Ainda sem previsão',
     deleteTitle: 'Excluir %{name}?',
-    deleteMessage: 'As janelas e os alertas dele também saem. Os registros do diário são mantidos.',
+    deleteMessage: 'Ele não terá mais alertas. O histórico e o diário são mantidos.',
     emptyTitle: 'Nenhum talhão ainda',
     emptyMessage: 'Adicione um talhão para ver, hora a hora, quando dá para sair.',
     noMatchTitle: 'Nenhum talhão com esse nome',
@@ -367,8 +370,7 @@ export const pt: Messages = {
     undo: 'Desfazer',
     clear: 'Apagar contorno',
     errors: {
-      unrecognized:
-        'Isto não são coordenadas. Digite latitude e depois longitude, como -33.89, -60.57.',
+      unrecognized: 'Não são coordenadas. Digite latitude e depois longitude, como -33.89, -60.57.',
       ambiguous: 'Dá para ler de mais de um jeito. Escreva como -33.89, -60.57.',
       latitude_range: 'A latitude deve ficar entre -90 e 90. Ela vem primeiro.',
       longitude_range: 'A longitude deve ficar entre -180 e 180.',
@@ -433,6 +435,7 @@ export const pt: Messages = {
   },
   validation: {
     nameRequired: 'Digite um nome.',
+    nameInUse: 'Outro perfil já tem este nome.',
     tooLong: 'Use no máximo %{max} caracteres.',
     number: 'Digite um número.',
     ambiguousNumber: 'Escreva sem separador de milhar e com até duas casas decimais.',
@@ -508,7 +511,6 @@ export const pt: Messages = {
     notePlaceholder: 'Opcional, aparece no relatório',
     reasons: 'Motivos',
     noWindow: 'Sem janela favorável neste dia',
-    fromPreviousDay: 'Começou antes deste dia',
     logged: 'Salvo no diário de decisões',
   },
   log: {
@@ -569,7 +571,7 @@ export const pt: Messages = {
     totalRain: 'Chuva prevista',
   },
   paywall: {
-    headline: 'Planeje 14 dias.\nGanhe mais janelas.',
+    headline: 'Planeje 14 dias.\nSaia na frente.',
     features: {
       forecastDays: 'Previsão por hora',
       mapHours: 'Mapa animado',
@@ -676,6 +678,7 @@ export const pt: Messages = {
       'Sem conta. Seus talhões ficam neste celular e o serviço de meteorologia só recebe uma posição arredondada para cerca de 1 km.',
     placeManually: 'Prefiro marcar no mapa',
     pinTitle: 'Toque no mapa para marcar',
+    pinPlacedTitle: 'O marcador está no talhão?',
     finish: 'Salvar e ver o resultado',
   },
   settings: {
