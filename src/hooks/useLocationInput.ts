@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useLocate } from './useLocate';
 import type { Coordinates } from '../domain/coordinates';
@@ -27,12 +27,16 @@ export function useLocationInput(initialPin: Coordinates | null) {
     textError: null,
     mapTarget: null,
   });
+  /** Cleared by a tap or by typing, so that a slow GPS fix cannot replace what the user chose. */
+  const isAwaitingFixRef = useRef(false);
 
   function placePin(pin: Coordinates, mapTarget: Coordinates | null = null) {
+    isAwaitingFixRef.current = false;
     setState({ pin, text: formatCoordinates(pin), textError: null, mapTarget });
   }
 
   function changeText(text: string) {
+    isAwaitingFixRef.current = false;
     const result = parseLocationText(text);
     const pin = 'coordinates' in result ? result.coordinates : null;
     setState({ pin, text, textError: null, mapTarget: pin });
@@ -44,8 +48,18 @@ export function useLocationInput(initialPin: Coordinates | null) {
     return findTextError(state.text) === null;
   }
 
-  const locate = useLocate({ onFound: (pin) => placePin(pin, pin) });
-  return { ...state, ...locate, placePin, changeText, validateText };
+  const locate = useLocate({
+    onFound(pin) {
+      if (isAwaitingFixRef.current) placePin(pin, pin);
+    },
+  });
+
+  function locateDevice() {
+    isAwaitingFixRef.current = true;
+    locate.locateDevice();
+  }
+
+  return { ...state, ...locate, locateDevice, placePin, changeText, validateText };
 }
 
 export type LocationInput = ReturnType<typeof useLocationInput>;

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import type { Vertex } from '../../src/domain/field';
 import { isInsidePolygon } from '../../src/domain/polygon';
 import {
+  advanceTime,
   doubleTapButton,
   listControlNames,
   openFieldEditor,
@@ -106,6 +107,20 @@ describe('leaving', () => {
   });
 });
 
+it('keeps a tapped pin when a slow GPS fix arrives after it', async () => {
+  const { services, getField } = await renderEditor();
+  const { location } = services;
+  location.getCurrentLocation = () =>
+    new Promise((resolve) => setTimeout(() => resolve(location.result), 5000));
+  await pressButtons('Location and boundary', 'Use my location');
+
+  await tapMap({ lat: -34.5, lon: -60.25 });
+  await advanceTime(5000);
+  await pressButtons('Done', 'Save');
+
+  expect(getField()).toMatchObject({ lat: -34.5, lon: -60.25 });
+});
+
 describe('the boundary', () => {
   async function drawBoundary(...vertices: Vertex[]) {
     await pressButtons('Location and boundary');
@@ -121,6 +136,15 @@ describe('the boundary', () => {
     await pressButtons('Save');
 
     expect(isInsidePolygon(getField(), getField().polygon!)).toBe(true);
+  });
+
+  it('shows the pin until the first corner is placed', async () => {
+    await renderEditor();
+    await pressButtons('Location and boundary');
+
+    await pressControl('radio', 'Boundary');
+
+    expect(within(screen.getByTestId('tile-map')).getByLabelText('Pin')).toBeOnTheScreen();
   });
 
   it('refuses two corners and keeps them', async () => {

@@ -81,7 +81,7 @@ export function LocationMap({
         initialRegion={mapTarget ? getRegionAround([mapTarget]) : initialRegion}
         padding={NO_PADDING}
         polygons={vertices.length >= 3 ? [boundary] : []}
-        markers={onVerticesChange ? vertexMarkers : pinMarkers}
+        markers={onVerticesChange && vertices.length > 0 ? vertexMarkers : pinMarkers}
         onPress={handlePress}
         onMarkerMove={(markerId, { lat, lon }) =>
           onVerticesChange?.(vertices.toSpliced(Number(markerId), 1, [lat, lon]))

@@ -71,7 +71,7 @@ export function LocationStep({ input, onBack, onNext }: StepProps & { input: Loc
     <Screen header={header} footer={footer}>
       <View style={[layout.fill, layout.pageInset]}>
         <Text role="heading" variant="title">
-          {t('onboarding.pinTitle')}
+          {t(input.pin ? 'onboarding.pinPlacedTitle' : 'onboarding.pinTitle')}
         </Text>
         <CoordinateInput input={input} />
         <LocationMap
