@@ -3,7 +3,12 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from './useRuntime';
 import { findActiveField, type Field } from '../domain/field';
-import { resolveProfile, type CustomProfile, type Profile } from '../domain/profiles';
+import {
+  PRESET_PROFILES,
+  resolveProfile,
+  type CustomProfile,
+  type Profile,
+} from '../domain/profiles';
 import type { Settings } from '../domain/settings';
 import { getTierLimits, type TierLimits } from '../domain/tiers';
 import type { Status } from '../store/createStores';
@@ -39,6 +44,10 @@ export function useDeferredActiveField(): Field | null {
 
 export function useCustomProfiles(): CustomProfile[] {
   return useStore(useRuntime().stores.profiles);
+}
+
+export function useProfiles(): Profile[] {
+  return [...Object.values(PRESET_PROFILES), ...useCustomProfiles()];
 }
 
 export function useProfile(profileId: string): Profile {

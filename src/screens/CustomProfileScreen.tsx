@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
@@ -19,7 +20,7 @@ import type { RootScreenProps } from '../core/routes';
 import { METHOD_IDS } from '../domain/methods';
 import type { CustomProfile } from '../domain/profiles';
 import { useRuntime } from '../hooks/useRuntime';
-import { useFields, useProfile } from '../hooks/useStores';
+import { useFields, useProfile, useProfiles } from '../hooks/useStores';
 import { useI18n } from '../i18n/I18nContext';
 import { deleteProfile, saveProfile } from '../store/profileActions';
 
@@ -31,7 +32,10 @@ export function CustomProfileScreen({ route, navigation }: RootScreenProps<'Cust
   const { conditions, coordinates } = target;
   const [source] = useState(useProfile(target.profileId));
   const [profileId] = useState(() => (isNew ? services.system.createId() : source.id));
-  const [schema] = useState(() => createProfileFormSchema(i18n, source.limits));
+  const otherNames = useProfiles()
+    .filter(({ id }) => id !== profileId)
+    .map(formatProfile);
+  const [schema] = useState(() => createProfileFormSchema(i18n, source.limits, otherNames));
   const [methodId, setMethodId] = useState(target.methodId);
   const fieldCount = useFields().filter((field) => field.profileId === profileId).length;
 
@@ -54,7 +58,7 @@ export function CustomProfileScreen({ route, navigation }: RootScreenProps<'Cust
 
   async function removeProfile() {
     await deleteProfile(stores, profileId);
-    navigation.popTo('ProfileEditor', target);
+    navigation.dispatch(StackActions.popTo('ProfileEditor', undefined, { merge: true }));
   }
 
   const header = (

@@ -5,6 +5,7 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { FieldBasics } from '../components/fieldForm/FieldBasics';
 import { FieldConditionsForm } from '../components/fieldForm/FieldConditionsForm';
 import {
+  convertToConditions,
   convertToFieldDraft,
   createFieldFormSchema,
   createFieldFormValues,
@@ -52,8 +53,8 @@ export function FieldEditorScreen({ route, navigation }: RootScreenProps<'FieldE
   }, [profileId, setValue]);
 
   function getConditions() {
-    const values = schema.safeParse(form.getValues()).data;
-    return (values ? convertToFieldDraft(values) : initialField).conditions;
+    const values = schema.omit({ name: true, geometry: true }).safeParse(form.getValues()).data;
+    return values ? convertToConditions(values) : initialField.conditions;
   }
 
   async function saveField(values: ValidFieldValues) {

@@ -10,16 +10,17 @@ import { ChoiceRow, Row } from '../components/ui/Row';
 import { RowGroup } from '../components/ui/RowGroup';
 import { ScrollScreen } from '../components/ui/Screen';
 import type { RootScreenProps } from '../core/routes';
-import { PRESET_PROFILES } from '../domain/profiles';
-import { useCustomProfiles, useProfile } from '../hooks/useStores';
+import { useProfile, useProfiles } from '../hooks/useStores';
 import { useI18n } from '../i18n/I18nContext';
 
 export function ProfileEditorScreen({ route, navigation }: RootScreenProps<'ProfileEditor'>) {
   const { t, formatProfile } = useI18n();
   const target = route.params;
   const { methodId, conditions, coordinates } = target;
-  const profiles = [...Object.values(PRESET_PROFILES), ...useCustomProfiles()];
-  const [selectedId, setSelectedId] = useState(target.profileId);
+  const profiles = useProfiles();
+  const [requestedId, setRequestedId] = useState(target.profileId);
+  // The requested profile can be deleted from the screen above this one.
+  const selectedId = profiles.some(({ id }) => id === requestedId) ? requestedId : target.profileId;
   const selected = useProfile(selectedId);
   const rules = { methodId, conditions, limits: selected.limits[methodId] };
   const openCustomForm = (isNew: boolean) =>
@@ -49,7 +50,7 @@ export function ProfileEditorScreen({ route, navigation }: RootScreenProps<'Prof
             label={formatProfile(profile)}
             description={t(`presets.${profile.preset}.description`)}
             isChecked={profile === selected}
-            onPress={() => setSelectedId(profile.id)}
+            onPress={() => setRequestedId(profile.id)}
           />
         ))}
         {selected.preset === 'custom' && (

@@ -57,6 +57,15 @@ describe('the boundary import', () => {
     ]);
   });
 
+  it('asks before a changed selection is left', async () => {
+    await importText(formatFieldsAsGeoJson(FARM));
+
+    await pressControl('checkbox', 'Creek');
+    await pressButtons('Back');
+
+    expect(screen.getByText('Discard changes?')).toBeVisible();
+  });
+
   it('names the cause of a refusal', async () => {
     await importText('name;area');
 

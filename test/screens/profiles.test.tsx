@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { PRESET_PROFILES } from '../../src/domain/profiles';
 import {
+  findControl,
   openFieldEditor,
   openTab,
   pressButtons,
@@ -81,4 +82,37 @@ it.each([
   await pressButtons('Save profile');
 
   expect(screen.getByText(expectedMessage)).toBeVisible();
+});
+
+it('refuses the name of another profile', async () => {
+  await renderProfileEditor();
+  await pressButtons('New custom profile');
+
+  await typeText('Profile name', 'strict');
+  await pressButtons('Save profile');
+
+  expect(screen.getByText('Another profile has this name.')).toBeVisible();
+});
+
+it('selects the profile of the field again after another one is deleted', async () => {
+  await renderProfileEditor();
+  await pressButtons('New custom profile', 'Save profile', 'Back', 'Discard');
+  await openFieldEditor();
+  await pressButtons('Profile');
+
+  await pressControl('radio', 'Custom');
+  await pressButtons('Edit Custom', 'Delete profile', 'Delete');
+
+  expect(await findControl('radio', 'Standard')).toBeChecked();
+});
+
+it('counts the hours with the sensitive sides of a field that has no name yet', async () => {
+  await renderApp();
+  await openFieldEditor();
+  await typeText('Field name', '');
+
+  await pressControl('checkbox', 'East');
+  await pressButtons('Profile');
+
+  expect(screen.getByText('0 of the next 72 hours are suitable')).toBeVisible();
 });

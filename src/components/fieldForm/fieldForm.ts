@@ -92,8 +92,9 @@ export function createFieldFormValues(
 }
 
 /** Spray-only conditions are kept under the mapping method, so that switching back restores them. */
-export function convertToFieldDraft(values: ValidFieldValues): FieldDraft {
-  const { name, geometry, methodId, profileId, painted } = values;
+export function convertToConditions(
+  values: Omit<ValidFieldValues, 'name' | 'geometry'>,
+): FieldConditions {
   const conditions: FieldConditions = {};
   if (values.sensitiveDirections.length > 0)
     conditions.sensitiveDirections = values.sensitiveDirections;
@@ -102,6 +103,12 @@ export function convertToFieldDraft(values: ValidFieldValues): FieldDraft {
     conditions.labelLimits = values.labelLimits;
   if (values.workingHours) conditions.workingHours = values.workingHours;
   if (values.jobHours) conditions.jobHours = values.jobHours;
+  return conditions;
+}
+
+export function convertToFieldDraft(values: ValidFieldValues): FieldDraft {
+  const { name, geometry, methodId, profileId, painted } = values;
+  const conditions = convertToConditions(values);
   return { name, ...geometry, methodId, profileId, painted, conditions };
 }
 

@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { PRESET_PROFILES } from '../../domain/profiles';
 import { findExistingShapeIndexes } from '../../files/boundaries/findExistingShapeIndexes';
 import type { BoundaryImport } from '../../files/boundaries/importBoundaries';
 import { useAction } from '../../hooks/useAction';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useActiveField, useCustomProfiles } from '../../hooks/useStores';
+import { useActiveField, useProfiles } from '../../hooks/useStores';
 import { useToast } from '../../hooks/useToast';
 import { useI18n } from '../../i18n/I18nContext';
 import { joinParts } from '../../i18n/valueFormat';
@@ -15,6 +14,7 @@ import { addFields, DEFAULT_FIELD_OPTIONS } from '../../store/fieldActions';
 import { SPACING } from '../../theme/tokens';
 import { FieldThumbnail } from '../fields/FieldThumbnail';
 import { MethodRow } from '../fields/MethodPicker';
+import { LeaveGuard } from '../forms/LeaveGuard';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { CardSegment } from '../ui/CardSegment';
@@ -32,7 +32,7 @@ export function ImportPreview({ shapes, skippedCount }: BoundaryImport) {
   const { stores, services } = useRuntime();
   const navigation = useNavigation();
   const showToast = useToast();
-  const profiles = [...Object.values(PRESET_PROFILES), ...useCustomProfiles()];
+  const profiles = useProfiles();
   const [methodId, setMethodId] = useState((useActiveField() ?? DEFAULT_FIELD_OPTIONS).methodId);
   const [profileId, setProfileId] = useState(DEFAULT_FIELD_OPTIONS.profileId);
   const [existingIndexes] = useState(() =>
@@ -40,6 +40,9 @@ export function ImportPreview({ shapes, skippedCount }: BoundaryImport) {
   );
   const [checkedFlags, setCheckedFlags] = useState(() =>
     shapes.map((_, index) => !existingIndexes.has(index)),
+  );
+  const isSelectionChanged = checkedFlags.some(
+    (isChecked, index) => isChecked === existingIndexes.has(index),
   );
   const checkedShapes = shapes.filter((_, index) => checkedFlags[index]);
   const count = checkedShapes.length;
@@ -55,7 +58,7 @@ export function ImportPreview({ shapes, skippedCount }: BoundaryImport) {
     // Disables the button while the screen slides out.
     setAllChecked(false);
     showToast(t('import.added', { count }));
-    navigation.goBack();
+    navigation.dispatch(StackActions.popTo('Tabs'));
   });
 
   const header = (
@@ -124,6 +127,7 @@ export function ImportPreview({ shapes, skippedCount }: BoundaryImport) {
           </CardSegment>
         )}
       />
+      <LeaveGuard isDirty={isSelectionChanged && count > 0} />
     </Screen>
   );
 }

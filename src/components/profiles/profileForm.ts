@@ -65,9 +65,17 @@ function createLimitsSchema(i18n: I18n, storedLimits: Limits) {
   });
 }
 
-export function createProfileFormSchema(i18n: I18n, storedLimits: LimitsByMethod) {
+/** Headers and reports identify a profile by its name alone, so it must not be in `otherNames`. */
+export function createProfileFormSchema(
+  i18n: I18n,
+  storedLimits: LimitsByMethod,
+  otherNames: readonly string[],
+) {
   return z.object({
-    name: createNameSchema(i18n),
+    name: createNameSchema(i18n).refine(
+      (name) => otherNames.every((otherName) => otherName.toLowerCase() !== name.toLowerCase()),
+      i18n.t('validation.nameInUse'),
+    ),
     limits: z.object(
       createRecord(METHOD_IDS, (methodId) => createLimitsSchema(i18n, storedLimits[methodId])),
     ),
