@@ -83,6 +83,20 @@ describe('an announced window that has started', () => {
   });
 });
 
+it('does not mark an announced window as open once an edit shortens it', async () => {
+  await renderApp({
+    settings: { isPro: true },
+    weather: (hour) => ({ dirDeg: hour < 10 ? 90 : 270 }),
+  });
+  await openFieldEditor();
+  await pressControl('checkbox', 'East');
+  await pressButtons('Save');
+
+  await openTab('Alerts');
+
+  expect(screen.queryByText('open now')).toBeNull();
+});
+
 describe('a notification tap', () => {
   it('opens the field from a cold start', async () => {
     await renderApp(TOMORROW_WINDOW, ({ notifier }) => (notifier.launchTarget = CREEK_TOMORROW));

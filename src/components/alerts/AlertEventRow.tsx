@@ -40,11 +40,13 @@ interface AlertEventRowProps {
   onOpenForecast(fieldId: string, time: number): void;
 }
 
-/** An edit or missing data ends a window with no cancellation, so the current verdict decides. */
-function OpenNowLabel({ field }: { field: Field }) {
+/** An edit or missing data cuts a window with no cancellation, so it must still last to `endTime`. */
+function OpenNowLabel({ field, endTime }: { field: Field; endTime: number }) {
   const { t } = useI18n();
   const now = useCurrentTime();
-  const isOpen = useFieldForecast(field)?.windows.some((window) => isWindowOpen(window, now));
+  const isOpen = useFieldForecast(field)?.windows.some(
+    (window) => isWindowOpen(window, now) && window.end >= endTime,
+  );
   return (
     isOpen && (
       <Text variant="small" color="greenText">
@@ -76,7 +78,7 @@ function WindowLine({ window, item: { fieldId, zone } }: { window: AlertWindow; 
           {detail}
         </Text>
       )}
-      {state === 'open' && field && <OpenNowLabel field={field} />}
+      {state === 'open' && field && <OpenNowLabel field={field} endTime={window.end} />}
     </View>
   );
 }
