@@ -20,10 +20,6 @@ export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-export function preventWrapping(text: string): string {
-  return text.replaceAll(' ', NO_BREAK_SPACE);
-}
-
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinParts(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -6,7 +6,7 @@ import type { LogEntry } from '../../domain/report';
 import { useLogEntries } from '../../hooks/useLog';
 import { useTierLimits } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
-import { joinParts, preventWrapping } from '../../i18n/valueFormat';
+import { joinParts } from '../../i18n/valueFormat';
 import { GAP } from '../../theme/tokens';
 import { DataCredit } from '../forecast/DataCredit';
 import { Button } from '../ui/Button';
@@ -25,9 +25,6 @@ import { Touchable } from '../ui/Touchable';
 const LogEntryRow = memo(function LogEntryRow({ entry }: { entry: LogEntry }) {
   const { t, formatWindowOfDay, formatDateTime } = useI18n();
   const navigation = useNavigation();
-  const windowsText = entry.windows
-    .map((window) => preventWrapping(formatWindowOfDay(window, entry.zone, entry.localDay)))
-    .join(', ');
   const remarks = joinParts(entry.application.product, entry.note);
   return (
     <Touchable
@@ -39,9 +36,18 @@ const LogEntryRow = memo(function LogEntryRow({ entry }: { entry: LogEntry }) {
       </Tile>
       <View style={layout.fill}>
         <Text variant="bodyStrong">{entry.fieldName}</Text>
-        <Text variant="captionStrong" color={windowsText ? 'greenText' : 'textSubtle'}>
-          {windowsText || t('verdict.noWindow')}
-        </Text>
+        <View style={styles.windows}>
+          {entry.windows.map((window) => (
+            <Text key={window.start} variant="captionStrong" color="greenText">
+              {formatWindowOfDay(window, entry.zone, entry.localDay)}
+            </Text>
+          ))}
+          {entry.windows.length === 0 && (
+            <Text variant="captionStrong" color="textSubtle">
+              {t('verdict.noWindow')}
+            </Text>
+          )}
+        </View>
         <Text variant="caption" color="textSubtle" numberOfLines={1}>
           {remarks || t('log.sharedAt', { time: formatDateTime(entry.sharedAt, entry.zone) })}
         </Text>
@@ -150,4 +156,7 @@ export function DecisionLog() {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: GAP } });
+const styles = StyleSheet.create({
+  windows: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP },
+  row: { paddingVertical: GAP },
+});
