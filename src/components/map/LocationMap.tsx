@@ -87,7 +87,7 @@ export function LocationMap({
           onVerticesChange?.(vertices.toSpliced(Number(markerId), 1, [lat, lon]))
         }
       />
-      <View style={[layout.tightStack, styles.buttons]}>
+      <View style={[layout.tightRow, styles.buttons]}>
         <MapTypeButton />
         <IconButton
           icon="locate-outline"

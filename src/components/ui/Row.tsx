@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useTheme } from '../../theme/ThemeContext';
@@ -40,21 +41,27 @@ export function Row({
   const content = (
     <>
       {icon ? <Icon name={icon} color={isDestructive ? 'redText' : 'accent'} /> : leading}
-      <View style={styles.labels}>
-        <Text variant="bodyStrong" color={isDestructive ? 'redText' : 'text'}>
-          {label}
-        </Text>
+      <View style={layout.fill}>
+        <View style={[layout.spreadRow, layout.wrap]}>
+          <Text
+            variant="bodyStrong"
+            color={isDestructive ? 'redText' : 'text'}
+            style={layout.shrink}
+          >
+            {label}
+          </Text>
+          {value ? (
+            <Text color="textSubtle" style={layout.shrink}>
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {description ? (
           <Text variant="caption" color="textSubtle">
             {description}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text color="textSubtle" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {isBusy ? <ActivityIndicator color={colors.accent} /> : (trailing ?? chevron)}
     </>
   );
@@ -144,6 +151,4 @@ const styles = StyleSheet.create({
   track: { width: 50, padding: 3, borderRadius: RADIUS.full },
   trackOn: { alignItems: 'flex-end' },
   thumb: { width: 24, height: 24, borderRadius: RADIUS.full },
-  labels: { flex: 1 },
-  value: { maxWidth: '42%', textAlign: 'right' },
 });

@@ -358,7 +358,7 @@ export const en = {
     useMine: 'Use my location',
     coordinates: 'Coordinates or map link',
     placeholder: 'Latitude, longitude',
-    denied: 'Amaina has no permission to use your location.',
+    denied: 'Location access is off.',
     unavailable: 'Could not get a GPS fix.',
     manualHint: 'Tap the map or type the coordinates.',
     corner: 'Corner %{number}',

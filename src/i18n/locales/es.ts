@@ -367,7 +367,7 @@ export const es: Messages = {
     useMine: 'Usar mi ubicación',
     coordinates: 'Coordenadas o enlace de mapa',
     placeholder: 'Latitud, longitud',
-    denied: 'Amaina no tiene permiso para usar tu ubicación.',
+    denied: 'Sin permiso de ubicación.',
     unavailable: 'No se pudo obtener señal de GPS.',
     manualHint: 'Toca el mapa o escribe las coordenadas.',
     corner: 'Esquina %{number}',

@@ -369,7 +369,7 @@ export const fr: Messages = {
     useMine: 'Utiliser ma position',
     coordinates: 'Coordonnées ou lien de carte',
     placeholder: 'Latitude, longitude',
-    denied: 'Amaina n’a pas l’autorisation d’utiliser votre position.',
+    denied: 'Position non autorisée.',
     unavailable: 'Signal GPS introuvable.',
     manualHint: 'Touchez la carte ou saisissez les coordonnées.',
     corner: 'Sommet %{number}',

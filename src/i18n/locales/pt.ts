@@ -361,7 +361,7 @@ export const pt: Messages = {
     useMine: 'Usar minha localização',
     coordinates: 'Coordenadas ou link de mapa',
     placeholder: 'Latitude, longitude',
-    denied: 'O Amaina não tem permissão para usar sua localização.',
+    denied: 'Sem permissão de localização.',
     unavailable: 'Não foi possível obter sinal de GPS.',
     manualHint: 'Toque no mapa ou digite as coordenadas.',
     corner: 'Canto %{number}',
