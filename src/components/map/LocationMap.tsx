@@ -4,12 +4,13 @@ import { Keyboard, View } from 'react-native';
 import { BaseMap, MapTypeButton } from './BaseMap';
 import { FILL_ALPHA } from './mapSites';
 import { getRegionAround, listVertices } from './projection';
+import { useOverlayPalette } from './useOverlayPalette';
 import type { BaseMapHandle, MapMarker, MapRegion } from '../../core/baseMap';
 import type { Coordinates } from '../../domain/coordinates';
 import type { Vertex } from '../../domain/field';
 import type { LocationInput } from '../../hooks/useLocationInput';
 import { useI18n } from '../../i18n/I18nContext';
-import { createStylesHook, useTheme } from '../../theme/ThemeContext';
+import { createStylesHook } from '../../theme/ThemeContext';
 import { GAP, RADIUS } from '../../theme/tokens';
 import { IconButton } from '../ui/IconButton';
 import { layout } from '../ui/layout';
@@ -33,7 +34,7 @@ export function LocationMap({
 }: LocationMapProps) {
   const styles = useStyles();
   const { t } = useI18n();
-  const { accent } = useTheme().colors;
+  const { accent } = useOverlayPalette();
   const mapRef = useRef<BaseMapHandle>(null);
   const { pin, mapTarget } = input;
 

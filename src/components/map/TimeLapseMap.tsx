@@ -10,6 +10,7 @@ import { SitePopover } from './SitePopover';
 import { TimeLapseCard } from './TimeLapseCard';
 import { useAddCheckpoint } from './useAddCheckpoint';
 import type { MapSites } from './useMapSites';
+import { useOverlayPalette } from './useOverlayPalette';
 import type { BaseMapHandle } from '../../core/baseMap';
 import type { Coordinates } from '../../domain/coordinates';
 import { getColorAt, getHourStart, type EvaluatedForecast } from '../../domain/evaluatedForecast';
@@ -54,6 +55,7 @@ export const TimeLapseMap = memo(function TimeLapseMap({
 }: TimeLapseMapProps) {
   const { t } = useI18n();
   const { colors } = useTheme();
+  const overlayPalette = useOverlayPalette();
   const statusBarHeight = useSafeAreaInsets().top;
   const top = statusBarHeight + SPACING.sm;
   const deviceZone = useStatus('deviceZone');
@@ -96,7 +98,7 @@ export const TimeLapseMap = memo(function TimeLapseMap({
         initialRegion={getSurroundingRegion(activeField)}
         padding={{ top: top + MIN_TOUCH_SIZE, bottom: CARD_CLEARANCE }}
         polygons={[
-          ...sites.flatMap((site) => listSitePolygons(site, getSiteColor(site), colors)),
+          ...sites.flatMap((site) => listSitePolygons(site, getSiteColor(site), overlayPalette)),
           ...sensitiveArcs,
         ]}
         markers={(pointSite ? [...sites, pointSite] : sites).map((site) =>

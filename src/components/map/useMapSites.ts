@@ -2,18 +2,18 @@ import { useDeferredValue, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { listCheckpointSites, listFieldSites, listSensitiveArcs } from './mapSites';
+import { useOverlayPalette } from './useOverlayPalette';
 import type { Field } from '../../domain/field';
 import { useFieldForecasts } from '../../hooks/useForecast';
 import { usePointRefresh } from '../../hooks/usePointRefresh';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useFields, useTierLimits } from '../../hooks/useStores';
 import { useI18n } from '../../i18n/I18nContext';
-import { useTheme } from '../../theme/ThemeContext';
 
 /** The fields and the tier's checkpoints, with everything about them that no slider step changes. */
 export function useMapSites(activeField: Field) {
   const { t } = useI18n();
-  const { colors } = useTheme();
+  const colors = useOverlayPalette();
   const { maxCheckpoints } = useTierLimits();
   const fields = useDeferredValue(useFields());
   const checkpoints = useStore(useRuntime().stores.checkpoints);
