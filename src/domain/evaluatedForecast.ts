@@ -80,11 +80,7 @@ export function getHorizon(forecast: CachedForecast, now: number, forecastDays: 
 }
 
 /** The part of `localDay` that is not before `now`. */
-function getRemainingDayRange(
-  forecast: CachedForecast,
-  localDay: number,
-  now: number,
-): TimeRange {
+function getRemainingDayRange(forecast: CachedForecast, localDay: number, now: number): TimeRange {
   const { start, end } = getDayRange(localDay, forecast.zone);
   return { start: Math.max(start, now), end };
 }
