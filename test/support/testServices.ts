@@ -1,3 +1,4 @@
+import { buildField, SUITABLE_VALUES } from './forecastBuilders';
 import { DEVICE_LOCATION } from '../../dev/fakes/device';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/services';
 import type { StorageBackend } from '../../dev/fakes/storage';
@@ -8,7 +9,6 @@ import type { Settings } from '../../src/domain/settings';
 import { HOUR_MS } from '../../src/domain/time';
 import { createStores } from '../../src/store/createStores';
 import { updateSettings } from '../../src/store/settingsActions';
-import { buildField, SUITABLE_VALUES } from './forecastBuilders';
 
 /**
  * What differs from suitable weather at `localHour`, which counts from midnight of the first day,
