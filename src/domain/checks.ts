@@ -1,8 +1,7 @@
 import { getAngleBetweenDeg, getBearingDeg, getDownwindDeg, type CompassPoint } from './compass';
 import type { ForecastHour } from './forecast';
-import { METHODS } from './methods';
 import { roundToDecimals } from './rounding';
-import type { Rules } from './rules';
+import { getApplicableConditions, type Rules } from './rules';
 import { isThresholdBreached, listThresholds, type Threshold } from './thresholds';
 import type { Breach, Metric, Reason } from './verdict';
 
@@ -147,15 +146,14 @@ function createRainAfterCheck(
 
 /** The checks that apply under `rules` to the forecast `hours`. */
 export function createChecks(rules: Rules, hours: readonly ForecastHour[]): Check[] {
-  const { isSpray } = METHODS[rules.methodId];
-  const { sensitiveDirections, rainfastHours } = rules.conditions;
+  const { sensitiveDirections, rainfastHours } = getApplicableConditions(rules);
   const thresholds = listThresholds(rules);
 
   const checks = [createThresholdCheck(thresholds)];
-  if (isSpray && sensitiveDirections?.length) {
+  if (sensitiveDirections?.length) {
     checks.push(createDirectionCheck(sensitiveDirections, rules.limits.windMinKmh));
   }
-  if (isSpray && rainfastHours) {
+  if (rainfastHours) {
     checks.push(createRainAfterCheck(rainfastHours, thresholds, hours));
   }
   checks.push(createMissingDataCheck(thresholds));

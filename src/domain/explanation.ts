@@ -1,6 +1,5 @@
 import type { EvaluatedHour } from './evaluatedForecast';
-import { METHODS } from './methods';
-import type { Rules } from './rules';
+import { getApplicableConditions, type Rules } from './rules';
 import { isThresholdBreached, listThresholds, type Threshold } from './thresholds';
 import type { Breach, Reason, VerdictColor } from './verdict';
 
@@ -48,16 +47,15 @@ export function createGauge({ metric }: Threshold, value: number, rules: Rules):
 
 /** Each reason that `rules` can give, once per input, and whether the hour lacks that input. */
 function listCheckInputs({ hour, verdict }: EvaluatedHour, rules: Rules) {
-  const { isSpray } = METHODS[rules.methodId];
-  const { sensitiveDirections, rainfastHours } = rules.conditions;
+  const { sensitiveDirections, rainfastHours } = getApplicableConditions(rules);
   const inputs = listThresholds(rules)
     // The rain check needs only the amount.
     .filter(({ metric }) => metric !== 'rainProb')
     .map(({ reason, metric }) => ({ reason, isMissing: hour[metric] === null }));
-  if (isSpray && sensitiveDirections?.length) {
+  if (sensitiveDirections?.length) {
     inputs.push({ reason: 'wind_direction', isMissing: hour.dirDeg === null });
   }
-  if (isSpray && rainfastHours) {
+  if (rainfastHours) {
     const isMissing = verdict.breaches.some(
       ({ value, hoursAhead }) => value === null && hoursAhead,
     );

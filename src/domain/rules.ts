@@ -1,5 +1,5 @@
 import type { Field, FieldConditions } from './field';
-import type { MethodId } from './methods';
+import { METHODS, type MethodId } from './methods';
 import { resolveProfile, type CustomProfile, type Limits } from './profiles';
 
 /** Everything besides the weather that decides a field's verdicts and windows. */
@@ -15,4 +15,13 @@ export function resolveRules(
 ): Rules {
   const limits = resolveProfile(profileId, customProfiles).limits[methodId];
   return { methodId, limits, conditions };
+}
+
+/** A mapping field keeps its spray conditions stored, but they do not apply to it. */
+export function getApplicableConditions({
+  methodId,
+  conditions,
+}: Pick<Rules, 'methodId' | 'conditions'>): FieldConditions {
+  if (METHODS[methodId].isSpray) return conditions;
+  return { ...conditions, sensitiveDirections: undefined, rainfastHours: undefined };
 }

@@ -1,5 +1,4 @@
-import { METHODS } from '../../domain/methods';
-import type { Rules } from '../../domain/rules';
+import { getApplicableConditions, type Rules } from '../../domain/rules';
 import { parseClockTime } from '../../domain/time';
 import { useI18n } from '../../i18n/I18nContext';
 import { Row } from '../ui/Row';
@@ -8,11 +7,7 @@ import { RowGroup } from '../ui/RowGroup';
 /** The conditions in `rules` that shape verdicts or windows and are not numeric thresholds. */
 export function ConditionsSummary({ rules }: { rules: Rules }) {
   const { t, formatMinute } = useI18n();
-  const { workingHours } = rules.conditions;
-  const { sensitiveDirections, rainfastHours }: Rules['conditions'] = METHODS[rules.methodId]
-    .isSpray
-    ? rules.conditions
-    : {};
+  const { sensitiveDirections, rainfastHours, workingHours } = getApplicableConditions(rules);
   if (!sensitiveDirections && !rainfastHours && !workingHours) return null;
 
   return (

@@ -4,6 +4,7 @@ import type { MapSite } from './mapSites';
 import { SiteActions } from './SiteActions';
 import { findHourAt, getHourStart, type EvaluatedForecast } from '../../domain/evaluatedForecast';
 import { METHODS } from '../../domain/methods';
+import { getApplicableConditions } from '../../domain/rules';
 import { listReasons } from '../../domain/verdict';
 import { useFieldForecast } from '../../hooks/useForecast';
 import { usePointRefresh } from '../../hooks/usePointRefresh';
@@ -36,7 +37,7 @@ function SiteVerdict({ forecast, time }: { forecast: EvaluatedForecast; time: nu
   const color = evaluatedHour?.verdict.color ?? 'grey';
   const reasons = listReasons(evaluatedHour?.verdict.breaches ?? []);
   const method = METHODS[forecast.rules.methodId];
-  const directions = forecast.rules.conditions.sensitiveDirections ?? [];
+  const directions = getApplicableConditions(forecast.rules).sensitiveDirections ?? [];
   return (
     <>
       <View style={layout.tightRow}>
@@ -51,7 +52,7 @@ function SiteVerdict({ forecast, time }: { forecast: EvaluatedForecast; time: nu
       {evaluatedHour && color !== 'grey' && (
         <Text variant="captionStrong">{formatWind(evaluatedHour.hour, method)}</Text>
       )}
-      {method.isSpray && directions.length > 0 && (
+      {directions.length > 0 && (
         <Text variant="caption" color="accent">
           {t('map.sensitiveSides', {
             directions: directions.map((direction) => t(`compass.short.${direction}`)).join(', '),

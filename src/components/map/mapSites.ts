@@ -1,7 +1,7 @@
 import type { MapMarker, MapPolygon } from '../../core/baseMap';
 import type { Coordinates } from '../../domain/coordinates';
 import type { Checkpoint, Field } from '../../domain/field';
-import { METHODS } from '../../domain/methods';
+import { getApplicableConditions } from '../../domain/rules';
 import { createSensitiveArc } from '../../domain/sensitiveArc';
 import type { VerdictColor } from '../../domain/verdict';
 import type { Translate } from '../../i18n/translate';
@@ -97,15 +97,13 @@ export function listSitePolygons(
 }
 
 export function listSensitiveArcs(fields: readonly Field[], palette: Palette): MapPolygon[] {
-  return fields
-    .filter((field) => METHODS[field.methodId].isSpray)
-    .flatMap((field) =>
-      (field.conditions.sensitiveDirections ?? []).map((direction) => ({
-        id: `${field.id}-${direction}`,
-        polygon: createSensitiveArc(field, direction),
-        fillColor: palette.accent,
-        strokeColor: palette.accent,
-        strokeWidth: 1,
-      })),
-    );
+  return fields.flatMap((field) =>
+    (getApplicableConditions(field).sensitiveDirections ?? []).map((direction) => ({
+      id: `${field.id}-${direction}`,
+      polygon: createSensitiveArc(field, direction),
+      fillColor: palette.accent,
+      strokeColor: palette.accent,
+      strokeWidth: 1,
+    })),
+  );
 }
