@@ -1,12 +1,9 @@
 import { useState } from 'react';
 
 import { ImportPreview } from '../components/import/ImportPreview';
-import { Banner } from '../components/ui/Banner';
-import { Button } from '../components/ui/Button';
+import { ChooseFileScreen } from '../components/ui/ChooseFileScreen';
 import { EmptyState } from '../components/ui/EmptyState';
-import { StackHeader } from '../components/ui/Header';
 import { ProgressBar } from '../components/ui/ProgressBar';
-import { ScrollScreen } from '../components/ui/Screen';
 import {
   BoundaryImportError,
   MAX_FILE_MEGABYTES,
@@ -51,24 +48,14 @@ export function BoundaryImportScreen() {
 
   if (result) return <ImportPreview {...result} />;
   return (
-    <ScrollScreen
-      header={<StackHeader title={t('import.title')} />}
-      footer={
-        <Button
-          icon="folder-open-outline"
-          label={t('common.chooseFile')}
-          isBusy={isReading}
-          onPress={chooseFile}
-        />
+    <ChooseFileScreen
+      title={t('import.title')}
+      errorMessage={
+        error && t(`import.errors.${error.code}`, { ...LIMITS, shapes: error.shapeCount })
       }
+      isReading={isReading}
+      onChoose={chooseFile}
     >
-      {error && (
-        <Banner
-          tone="red"
-          icon="alert-circle-outline"
-          message={t(`import.errors.${error.code}`, { ...LIMITS, shapes: error.shapeCount })}
-        />
-      )}
       <EmptyState
         icon="download-outline"
         title={t('import.introTitle')}
@@ -82,6 +69,6 @@ export function BoundaryImportScreen() {
           />
         )}
       </EmptyState>
-    </ScrollScreen>
+    </ChooseFileScreen>
   );
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { Banner } from '../components/ui/Banner';
 import { Button } from '../components/ui/Button';
+import { ChooseFileScreen } from '../components/ui/ChooseFileScreen';
 import { EmptyState } from '../components/ui/EmptyState';
 import { StackHeader } from '../components/ui/Header';
 import { ChoiceRow, Row } from '../components/ui/Row';
@@ -48,40 +48,27 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>) {
     if (navigation.isFocused()) navigation.goBack();
   }, 'restore.interrupted');
 
-  const header = <StackHeader title={t('restore.title')} />;
   if (!preview) {
     return (
-      <ScrollScreen
-        header={header}
-        footer={
-          <Button
-            icon="folder-open-outline"
-            label={t('common.chooseFile')}
-            isBusy={isReading}
-            onPress={chooseFile}
-          />
-        }
+      <ChooseFileScreen
+        title={t('restore.title')}
+        errorMessage={error && t(`restore.errors.${error}`, { maxMb: MAX_BACKUP_MB })}
+        isReading={isReading}
+        onChoose={chooseFile}
       >
-        {error && (
-          <Banner
-            tone="red"
-            icon="alert-circle-outline"
-            message={t(`restore.errors.${error}`, { maxMb: MAX_BACKUP_MB })}
-          />
-        )}
         <EmptyState
           icon="archive-outline"
           title={t('restore.introTitle')}
           message={t('restore.introMessage')}
         />
-      </ScrollScreen>
+      </ChooseFileScreen>
     );
   }
 
   const { backup, newRecords } = preview;
   return (
     <ScrollScreen
-      header={header}
+      header={<StackHeader title={t('restore.title')} />}
       footer={
         <Button
           label={t('restore.confirm')}

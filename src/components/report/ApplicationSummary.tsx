@@ -21,6 +21,20 @@ interface ApplicationSummaryProps {
   application: ApplicationRecord;
 }
 
+function SummaryRow({ cells: [label, recorded, forecast] }: { cells: (string | undefined)[] }) {
+  return (
+    <View style={layout.columns}>
+      <ReportText color="textSubtle" style={styles.label}>
+        {label}
+      </ReportText>
+      <ReportText variant="captionStrong" style={layout.fill}>
+        {recorded}
+      </ReportText>
+      {forecast !== undefined && <ReportText style={layout.fill}>{forecast}</ReportText>}
+    </View>
+  );
+}
+
 /** The values measured on site, beside the forecast's range over the application's hours. */
 function Measurements({ report, application }: ApplicationSummaryProps) {
   const { t, formatCell, formatCellWithUnit, formatMetric } = useI18n();
@@ -62,16 +76,8 @@ function Measurements({ report, application }: ApplicationSummaryProps) {
   const header = ['', t('application.measured'), t('application.forecast')];
   return (
     <View>
-      {[header, ...rows].map(([label, measured, forecast]) => (
-        <View key={label} style={layout.columns}>
-          <ReportText color="textSubtle" style={styles.label}>
-            {label}
-          </ReportText>
-          <ReportText variant="captionStrong" style={layout.fill}>
-            {measured}
-          </ReportText>
-          <ReportText style={layout.fill}>{forecast}</ReportText>
-        </View>
+      {[header, ...rows].map((cells) => (
+        <SummaryRow key={cells[0]} cells={cells} />
       ))}
     </View>
   );
@@ -99,15 +105,8 @@ export function ApplicationSummary({ report, application }: ApplicationSummaryPr
     <View style={[layout.tightStack, styles.panel]}>
       <View>
         <ReportText variant="label">{t('application.title')}</ReportText>
-        {details.map(([label, text]) => (
-          <View key={label} style={layout.columns}>
-            <ReportText color="textSubtle" style={styles.label}>
-              {label}
-            </ReportText>
-            <ReportText variant="captionStrong" style={layout.fill}>
-              {text}
-            </ReportText>
-          </View>
+        {details.map((cells) => (
+          <SummaryRow key={cells[0]} cells={cells} />
         ))}
       </View>
       <Measurements report={report} application={application} />
