@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from './compass';
 import type { ForecastHour, ModelId, ModelSeries, PointForecast } from './forecast';
 import { createKpLookup, type KpBin } from './kp';
 import { getLocalTime } from './localTime';
@@ -14,7 +15,6 @@ import { HOUR_MS } from './time';
 
 type Column = readonly (number | null)[];
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** A wind vector sum shorter than this is floating-point noise and has no direction. */
 const MIN_VECTOR_LENGTH_KMH = 1e-6;
 

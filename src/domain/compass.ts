@@ -1,6 +1,7 @@
 export const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
 
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 const POINT_SPACING_DEG = 360 / COMPASS_POINTS.length;
 
 export function getBearingDeg(point: CompassPoint): number {

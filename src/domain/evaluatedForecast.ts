@@ -3,7 +3,7 @@ import type { CachedForecast, ForecastHour } from './forecast';
 import { getDayRange, getLocalDay } from './localTime';
 import type { Rules } from './rules';
 import { isThresholdBreached, listThresholds } from './thresholds';
-import { HOUR_MS, type TimeRange } from './time';
+import { getRemainingRange, HOUR_MS, type TimeRange } from './time';
 import type { HourVerdict, VerdictColor } from './verdict';
 import { findBestWindow, findWindows, type SuitableWindow } from './windows';
 
@@ -79,18 +79,15 @@ export function getHorizon(forecast: CachedForecast, now: number, forecastDays: 
   return { start: now, end: getDayRange(lastDay, forecast.zone).end };
 }
 
-/** The part of `localDay` that is not before `now`. */
-function getRemainingDayRange(forecast: CachedForecast, localDay: number, now: number): TimeRange {
-  const { start, end } = getDayRange(localDay, forecast.zone);
-  return { start: Math.max(start, now), end };
-}
-
 export function findBestWindowOfDay(
   forecast: EvaluatedForecast,
   localDay: number,
   now: number,
 ): SuitableWindow | null {
-  return findBestWindow(forecast.windows, getRemainingDayRange(forecast, localDay, now));
+  return findBestWindow(
+    forecast.windows,
+    getRemainingRange(getDayRange(localDay, forecast.zone), now),
+  );
 }
 
 /** The start of the first hour in `range` with amber or red rain. */

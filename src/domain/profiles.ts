@@ -76,11 +76,15 @@ export const PRESET_PROFILES: Record<PresetId, PresetProfile> = {
   tolerant: createPresetProfile('tolerant', 1.2),
 };
 
+export function listProfiles(customProfiles: readonly CustomProfile[]): Profile[] {
+  return [...Object.values(PRESET_PROFILES), ...customProfiles];
+}
+
 /** An unknown `profileId`, such as that of an unreadable record, resolves to Strict. */
 export function resolveProfile(
   profileId: string,
   customProfiles: readonly CustomProfile[],
 ): Profile {
-  const profiles = [...Object.values(PRESET_PROFILES), ...customProfiles];
+  const profiles = listProfiles(customProfiles);
   return profiles.find((profile) => profile.id === profileId) ?? PRESET_PROFILES.strict;
 }

@@ -1,8 +1,7 @@
 import { SENSITIVE_HALF_ANGLE_DEG } from './checks';
-import { getBearingDeg, type CompassPoint } from './compass';
+import { getBearingDeg, RADIANS_PER_DEGREE, type CompassPoint } from './compass';
 import type { FieldGeometry, Polygon, Vertex } from './field';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** About 130 m, in degrees of latitude: the size given to a field with no boundary. */
 const DEFAULT_RADIUS_DEG = 0.0012;
 const ARC_STEP_COUNT = 10;

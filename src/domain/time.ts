@@ -20,3 +20,8 @@ export function parseClockTime(clockTime: string): number {
 export function getOverlapMs(first: TimeRange, second: TimeRange): number {
   return Math.max(0, Math.min(first.end, second.end) - Math.max(first.start, second.start));
 }
+
+/** The part of `range` that is not before `now`. */
+export function getRemainingRange({ start, end }: TimeRange, now: number): TimeRange {
+  return { start: Math.max(start, now), end };
+}

@@ -3,12 +3,7 @@ import { useStore } from 'zustand';
 
 import { useRuntime } from './useRuntime';
 import { findActiveField, type Field } from '../domain/field';
-import {
-  PRESET_PROFILES,
-  resolveProfile,
-  type CustomProfile,
-  type Profile,
-} from '../domain/profiles';
+import { listProfiles, resolveProfile, type CustomProfile, type Profile } from '../domain/profiles';
 import type { Settings } from '../domain/settings';
 import { getTierLimits, type TierLimits } from '../domain/tiers';
 import type { Status } from '../store/createStores';
@@ -47,7 +42,7 @@ export function useCustomProfiles(): CustomProfile[] {
 }
 
 export function useProfiles(): Profile[] {
-  return [...Object.values(PRESET_PROFILES), ...useCustomProfiles()];
+  return listProfiles(useCustomProfiles());
 }
 
 export function useProfile(profileId: string): Profile {

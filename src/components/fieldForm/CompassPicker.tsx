@@ -2,7 +2,12 @@ import { pointRadial } from 'd3-shape';
 import { View } from 'react-native';
 
 import { useFieldValue } from './fieldForm';
-import { COMPASS_POINTS, getBearingDeg, type CompassPoint } from '../../domain/compass';
+import {
+  COMPASS_POINTS,
+  getBearingDeg,
+  RADIANS_PER_DEGREE,
+  type CompassPoint,
+} from '../../domain/compass';
 import { useI18n } from '../../i18n/I18nContext';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens';
@@ -39,7 +44,7 @@ export function CompassPicker() {
           <FieldThumbnail polygon={polygon} tone="accent" />
           {COMPASS_POINTS.map((point) => {
             const isChecked = directions.includes(point);
-            const [x, y] = pointRadial((getBearingDeg(point) * Math.PI) / 180, RING_RADIUS);
+            const [x, y] = pointRadial(getBearingDeg(point) * RADIANS_PER_DEGREE, RING_RADIUS);
             return (
               <Touchable
                 key={point}

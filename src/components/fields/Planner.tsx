@@ -7,6 +7,7 @@ import type { Field } from '../../domain/field';
 import { getDayRange, getLocalDay, getUtcOffsetMinutes } from '../../domain/localTime';
 import { compareDayPlans, planDay } from '../../domain/planner';
 import { TIER_LIMITS } from '../../domain/tiers';
+import { getRemainingRange } from '../../domain/time';
 import { useDaySelection } from '../../hooks/useDaySelection';
 import { useFieldForecast, useFieldForecasts } from '../../hooks/useForecast';
 import { useOpenForecast } from '../../hooks/useOpenForecast';
@@ -68,7 +69,7 @@ export function Planner({ activeField }: { activeField: Field }) {
   const [localDay, selectDay] = useDaySelection(today, requestedDay, setRequestedDay);
   const dayRange = useMemo(() => getDayRange(localDay, zone), [localDay, zone]);
 
-  const remainingRange = { start: Math.max(dayRange.start, now), end: dayRange.end };
+  const remainingRange = getRemainingRange(dayRange, now);
   const pastFraction = (remainingRange.start - dayRange.start) / (dayRange.end - dayRange.start);
   const entries = [...forecasts]
     .map(([field, forecast]): PlannerEntry => ({

@@ -1,4 +1,5 @@
 import type { MapRegion } from '../../core/baseMap';
+import { RADIANS_PER_DEGREE } from '../../domain/compass';
 import { wrapLongitude, type Coordinates } from '../../domain/coordinates';
 import type { FieldGeometry, Polygon } from '../../domain/field';
 
@@ -19,7 +20,6 @@ export interface Viewport extends Point {
 
 export const WORLD_REGION: MapRegion = { lat: 5, lon: -35, latSpan: 110, lonSpan: 170 };
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const MAX_MERCATOR_LAT = 85;
 const EQUATOR_LENGTH_M = 40_075_017;
 /** A single pin is shown with about 1.3 km around it. */

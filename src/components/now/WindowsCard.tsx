@@ -11,7 +11,7 @@ import { listFeaturedWindows, type FeaturedWindow } from '../../domain/featuredW
 import { getLocalDay } from '../../domain/localTime';
 import { isNight } from '../../domain/meteorology';
 import { getModelAgreement } from '../../domain/modelAgreement';
-import { MINUTE_MS } from '../../domain/time';
+import { getRemainingRange, MINUTE_MS } from '../../domain/time';
 import { findMostFrequentReason } from '../../domain/verdict';
 import type { SuitableWindow } from '../../domain/windows';
 import { useCurrentTime, useTierLimits } from '../../hooks/useStores';
@@ -60,7 +60,7 @@ function WindowRow({
   const now = useCurrentTime();
   const { zone } = forecast;
   const { window, roles } = featured;
-  const remainingRange = { start: Math.max(window.start, now), end: window.end };
+  const remainingRange = getRemainingRange(window, now);
   const agreement = getModelAgreement(forecast, remainingRange);
   const rainStart = findRainAfterWindow(forecast, window);
 
